@@ -1,0 +1,18 @@
+import type { AppStateSource } from '@/src/services/platformServices';
+import { createEmitter } from '@/src/utils/emitter';
+
+export class FakeAppState implements AppStateSource {
+  private isInForeground = true;
+  private readonly changes = createEmitter<boolean>();
+
+  isForeground = (): boolean => this.isInForeground;
+
+  subscribe = this.changes.subscribe;
+
+  getListenerCount = this.changes.getListenerCount;
+
+  setForeground(isForeground: boolean): void {
+    this.isInForeground = isForeground;
+    this.changes.emit(isForeground);
+  }
+}
