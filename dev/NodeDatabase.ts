@@ -1,12 +1,18 @@
 import { Database } from 'node-sqlite3-wasm';
 
 import type { DatabaseAdapter, SqlValue } from '@/src/db/database';
+import { createFileSnapshotStorage } from '@/src/db/fileSnapshotStorage';
 
 /** Real SQLite under Node, configured to start as an expo-sqlite connection does. */
 export class NodeDatabase implements DatabaseAdapter {
   /** While set, every write rejects with this error, as on a full disk. */
   writeError: Error | null = null;
   private connection: Database | null = null;
+  private readonly snapshotStorage = createFileSnapshotStorage(this);
+
+  exportSnapshot = this.snapshotStorage.exportSnapshot;
+  attachSnapshot = this.snapshotStorage.attachSnapshot;
+  detachSnapshot = this.snapshotStorage.detachSnapshot;
 
   constructor(readonly filePath = ':memory:') {}
 
