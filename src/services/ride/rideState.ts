@@ -136,7 +136,7 @@ export interface RideService {
   startRide(request: RideRequest): boolean;
   pause(): void;
   resume(): void;
-  /** The Skip button: skips after a 3-2-1 count, or at once while paused or during `getReady`. */
+  /** The Skip button: skips after a 3-2-1 count, or at once while paused. Does nothing during `getReady`. */
   requestSkip(): void;
   cancelSkip(): void;
   /** Closes the current interval with no count. */
