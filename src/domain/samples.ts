@@ -1,0 +1,68 @@
+import type { IntervalBoundary, Sample } from './session';
+
+export type SampleRange = Pick<IntervalBoundary, 'startSec' | 'durationSec'>;
+
+/** Index n holds the cumulative value after n seconds: index 0 is 0, and `samples[n]` is at n + 1. */
+export type Counter = readonly number[];
+
+export interface Counters {
+  /** Rounded, so that the deltas of adjacent ranges sum to the total. */
+  calories: Counter;
+  distanceM: Counter;
+}
+
+export function isSampleMissing(sample: Sample): boolean {
+  return sample.watts === null && sample.rpm === null;
+}
+
+export function getRangeEndSec(range: SampleRange): number {
+  return range.startSec + range.durationSec;
+}
+
+export function sliceSamples(samples: readonly Sample[], range: SampleRange): Sample[] {
+  return samples.slice(range.startSec, getRangeEndSec(range));
+}
+
+/** The values of `field` in the samples that have one. */
+export function getSampleValues(samples: readonly Sample[], field: 'watts' | 'rpm' | 'hr'): number[] {
+  return samples.map((sample) => sample[field]).filter((value) => value !== null);
+}
+
+function interpolateCounter(values: readonly (number | null)[]): number[] {
+  const counter = [0];
+  let previousValue = 0;
+  let gapLength = 0;
+  for (const value of values) {
+    if (value === null) {
+      gapLength += 1;
+      continue;
+    }
+    for (let step = 1; step <= gapLength; step += 1) {
+      counter.push(previousValue + ((value - previousValue) * step) / (gapLength + 1));
+    }
+    counter.push(value);
+    previousValue = value;
+    gapLength = 0;
+  }
+  return counter.concat(new Array<number>(gapLength).fill(previousValue));
+}
+
+/** Both counters, linear across missing samples and constant after the last reading. */
+export function interpolateCounters(samples: readonly Sample[]): Counters {
+  return {
+    calories: interpolateCounter(samples.map((sample) => sample.calories)).map(Math.round),
+    distanceM: interpolateCounter(samples.map((sample) => sample.distanceM)),
+  };
+}
+
+/** The increase of `counter` over `range`. Throws a RangeError when `range` lies outside the samples. */
+export function getCounterDelta(counter: Counter, range: SampleRange): number {
+  const startValue = counter[range.startSec];
+  const endValue = counter[getRangeEndSec(range)];
+  if (startValue === undefined || endValue === undefined) {
+    throw new RangeError(
+      `range must lie in [0, ${counter.length - 1}], received [${range.startSec}, ${getRangeEndSec(range)}]`,
+    );
+  }
+  return endValue - startValue;
+}
