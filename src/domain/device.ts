@@ -1,5 +1,8 @@
 export type DeviceKind = 'bike' | 'hrStrap' | 'watch';
 
+/** The link that a device uses. A strap and a watch share one. */
+export type DeviceRole = 'bike' | 'hr';
+
 export interface Device {
   id: string;
   kind: DeviceKind;
@@ -10,4 +13,8 @@ export interface Device {
 export interface RememberedDevice extends Device {
   /** Epoch milliseconds. */
   lastConnectedAt: number;
+}
+
+export function getDeviceRole(kind: DeviceKind): DeviceRole {
+  return kind === 'bike' ? 'bike' : 'hr';
 }
