@@ -2,12 +2,23 @@ import { getCounterDelta, getRangeEndSec, type Counter, type SampleRange } from 
 import type { Best, Sample } from './session';
 import { getPrefixSums } from './statistics';
 
+export const BEST_KINDS: readonly Best['kind'][] = ['power', 'calories', 'time'];
+
 /** The sizes of each kind of `Best`, ascending: seconds for `power` and `calories`, kcal for `time`. */
 export const BEST_SIZES: Record<Best['kind'], readonly number[]> = {
   power: [5, 10, 30, 60, 240, 600, 1200, 3600],
   calories: [60, 600],
   time: [50, 100],
 };
+
+export function isLowerBetter(kind: Best['kind']): boolean {
+  return kind === 'time';
+}
+
+/** `best` and `other` have the same kind and size. */
+export function isBetterBest(best: Best, other: Best): boolean {
+  return isLowerBetter(best.kind) ? best.value < other.value : best.value > other.value;
+}
 
 function findLargestIncrease(counter: Counter, spans: readonly SampleRange[], windowSec: number) {
   let largest: number | null = null;

@@ -13,6 +13,13 @@ import type { WorkoutStructure } from './workout';
 
 const MAX_RANKED_GAP_SEC = 3;
 
+/** 1 where a higher number wins, -1 where a lower one does. */
+export const SCORE_DIRECTIONS: Record<Score['kind'], { value: 1 | -1; tiebreak: 1 | -1 }> = {
+  calories: { value: 1, tiebreak: 1 },
+  time: { value: -1, tiebreak: -1 },
+  rounds: { value: 1, tiebreak: -1 },
+};
+
 export type UnrankedReason = 'incomplete' | 'paused' | 'dropout' | 'goalMissed';
 
 type Attempt = Omit<Recording, 'setup'>;
@@ -92,12 +99,10 @@ export function getScore(structure: WorkoutStructure, attempt: Attempt, calories
 
 /** Positive when `score` beats `other`, negative when it loses, and 0 for a tie. Both are of one kind. */
 export function compareScores(score: Score, other: Score): number {
-  switch (score.kind) {
-    case 'calories':
-      return score.value - other.value || score.tiebreak - other.tiebreak;
-    case 'time':
-      return other.value - score.value;
-    case 'rounds':
-      return score.value - other.value || other.tiebreak - score.tiebreak;
-  }
+  const direction = SCORE_DIRECTIONS[score.kind];
+  return (
+    direction.value * (score.value - other.value) ||
+    direction.tiebreak * (score.tiebreak - other.tiebreak) ||
+    0
+  );
 }
