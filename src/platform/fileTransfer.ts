@@ -49,7 +49,7 @@ export function createFileTransfer(): FileTransfer {
       const sizeBytes = file.size;
       const handle = file.open(FileMode.ReadOnly);
       try {
-        return { sizeBytes, bytes: handle.readBytes(Math.min(byteCount, sizeBytes)) };
+        return { sizeBytes, bytes: handle.readBytes(byteCount) };
       } finally {
         handle.close();
       }

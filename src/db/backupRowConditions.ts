@@ -1,0 +1,117 @@
+import { READING_RANGES } from '@/src/domain/readingRanges';
+
+interface Range {
+  min: number;
+  max: number;
+}
+
+/** Epoch milliseconds, up to the year 2200. */
+const TIME: Range = { min: 0, max: Date.UTC(2200, 0) };
+/** Rejects only what no ride can produce: negative, infinite and unsafe numbers. */
+const QUANTITY: Range = { min: 0, max: 1e12 };
+const BOOLEAN: Range = { min: 0, max: 1 };
+const PERCENT: Range = { min: 0, max: 100 };
+const NAME_LENGTH: Range = { min: 1, max: 40 };
+const ID_LENGTH: Range = { min: 1, max: 64 };
+
+/** Null passes: the schema's NOT NULL constraints decide where it is allowed. */
+function requireRange({ min, max }: Range, ...expressions: string[]): string[] {
+  return expressions.map((expression) => `(${expression} BETWEEN ${min} AND ${max}) IS NOT FALSE`);
+}
+
+/** `expression` must be true of the ride that the row belongs to, which must exist. */
+function requireRide(expression = 'TRUE'): string {
+  return `(SELECT ${expression} FROM snapshot.sessions AS ride WHERE ride.key = row.session_key)`;
+}
+
+const STRUCTURE_CONDITIONS = [
+  ...requireRange({ min: 1, max: 50 }, 'rounds'),
+  ...requireRange({ min: 5, max: 3600 }, 'work_sec'),
+  ...requireRange({ min: 0, max: 3600 }, 'rest_sec'),
+  ...requireRange({ min: 0, max: 1800 }, 'warmup_sec', 'cooldown_sec'),
+  ...requireRange({ min: 1, max: 1000 }, 'work_calorie_goal'),
+  ...requireRange(READING_RANGES.watts, 'target_watts'),
+  ...requireRange(BOOLEAN, 'is_round_duration_fixed'),
+];
+
+const STATISTICS_CONDITIONS = [
+  ...requireRange(QUANTITY, 'calories', 'distance_m'),
+  ...requireRange(READING_RANGES.watts, 'avg_watts', 'max_watts'),
+  ...requireRange(READING_RANGES.rpm, 'avg_rpm', 'max_rpm'),
+  ...requireRange(READING_RANGES.bpm, 'avg_hr', 'max_hr'),
+];
+
+/** For each table, the SQL conditions that every row of a backup satisfies. The row's alias is `row`. */
+export const ROW_CONDITIONS: Record<string, readonly string[]> = {
+  devices: ['FALSE'],
+  checkpoints: ['FALSE'],
+  backup_status: [
+    'last_backup_at IS NOT NULL',
+    ...requireRange(TIME, 'last_backup_at', 'reminder_dismissed_at'),
+  ],
+  settings: [
+    ...requireRange({ min: 100, max: 230 }, 'max_hr'),
+    ...requireRange(PERCENT, 'zone1_upper_pct', 'zone4_upper_pct'),
+    'zone1_upper_pct < zone2_upper_pct AND zone2_upper_pct < zone3_upper_pct AND zone3_upper_pct < zone4_upper_pct',
+    ...requireRange(READING_RANGES.bpm, 'zone2_low_bpm', 'zone2_high_bpm'),
+    'ifnull(zone2_low_bpm < zone2_high_bpm, zone2_low_bpm IS zone2_high_bpm)',
+    "units IN ('metric', 'imperial')",
+    ...requireRange(BOOLEAN, 'is_max_hr_set', 'audio_cues', 'health_sync'),
+  ],
+  workouts: [
+    ...requireRange(ID_LENGTH, 'length(id)'),
+    ...requireRange(NAME_LENGTH, 'length(name)'),
+    ...STRUCTURE_CONDITIONS,
+    ...requireRange(BOOLEAN, 'audio_cues'),
+    ...requireRange(TIME, 'created_at', 'updated_at'),
+  ],
+  sessions: [
+    ...requireRange(ID_LENGTH, 'length(id)'),
+    "state = 'finished'",
+    "mode IN ('free', 'interval', 'zone2')",
+    "(mode = 'interval') = (workout_name IS NOT NULL)",
+    "(mode = 'interval') = (rounds + work_sec + rest_sec + warmup_sec + cooldown_sec IS NOT NULL)",
+    ...requireRange(NAME_LENGTH, 'length(workout_name)'),
+    ...STRUCTURE_CONDITIONS,
+    ...requireRange(TIME, 'started_at', 'ended_at'),
+    'ended_at >= started_at',
+    'active_sec = (SELECT count(*) FROM snapshot.samples WHERE session_key = row.key)',
+    ...STATISTICS_CONDITIONS,
+    ...requireRange(QUANTITY, 'zone1_upper_bpm', 'zone2_upper_bpm', 'zone3_upper_bpm', 'zone4_upper_bpm'),
+    ...requireRange(
+      QUANTITY,
+      'zone2_low_bpm',
+      'zone2_high_bpm',
+      'watts_per_bpm',
+      'score_value',
+      'score_tiebreak',
+    ),
+    ...requireRange(QUANTITY, 'zone1_sec', 'zone2_sec', 'zone3_sec', 'zone4_sec', 'zone5_sec'),
+    ...requireRange(QUANTITY, 'paused_sec', 'time_in_zone2_sec', 'time_on_target_sec'),
+    ...requireRange(READING_RANGES.watts, 'avg_work_watts'),
+    ...requireRange(PERCENT, 'consistency_pct'),
+    "score_kind IS NULL OR score_kind IN ('calories', 'time', 'rounds')",
+    "health_sync_state IN ('pending', 'saved', 'failed', 'off')",
+  ],
+  samples: [
+    requireRide('row.t_sec >= 0 AND row.t_sec < ride.active_sec'),
+    ...requireRange(READING_RANGES.watts, 'watts'),
+    ...requireRange(READING_RANGES.rpm, 'rpm'),
+    ...requireRange(READING_RANGES.bpm, 'hr'),
+    ...requireRange(QUANTITY, 'calories', 'distance_m'),
+  ],
+  intervals: [
+    requireRide(
+      'row.start_sec >= 0 AND row.duration_sec > 0 AND row.start_sec + row.duration_sec <= ride.active_sec',
+    ),
+    "kind IN ('warmup', 'work', 'rest', 'cooldown')",
+    "end_reason IN ('time', 'goal', 'skip', 'end')",
+    ...requireRange(QUANTITY, 'interval_index', 'round', 'avg_pace_sec_per_km'),
+    ...STATISTICS_CONDITIONS,
+  ],
+  pauses: [
+    requireRide('row.at_sec >= 0 AND row.at_sec < ride.active_sec'),
+    ...requireRange(QUANTITY, 'duration_ms'),
+  ],
+  bests: [requireRide(), "kind IN ('power', 'calories', 'time')", ...requireRange(QUANTITY, 'size', 'value')],
+};
