@@ -1,5 +1,6 @@
 import type { CueKind } from '@/src/domain/cue';
 import type { PlanStep } from '@/src/domain/plan';
+import type { RoundResult } from '@/src/domain/race';
 import type { Sample, Score, SessionMode } from '@/src/domain/session';
 import { DEFAULT_SETTINGS, type ZoneBounds } from '@/src/domain/settings';
 import type { WorkoutStructure, WorkoutTemplate } from '@/src/domain/workout';
@@ -19,12 +20,6 @@ export const GRAPH_WINDOW_SEC = 300;
 export type RideStatus = 'idle' | 'getReady' | 'active' | 'paused' | 'autoPaused' | 'saving';
 
 export type RideOutcome = { kind: 'saved'; sessionId: string } | { kind: 'discarded' };
-
-export interface RoundResult {
-  round: number;
-  avgWatts: number | null;
-  calories: number;
-}
 
 /**
  * Everything that the live screen draws. Each field is a primitive or keeps its identity until its content
