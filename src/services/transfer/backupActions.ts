@@ -23,7 +23,8 @@ export interface BackupDependencies {
 export function createBackupActions(dependencies: BackupDependencies) {
   const { backupRepository, fileTransfer, clock, dataChanges, onSettingsRestored } = dependencies;
 
-  const removeRestoreFile = () => fileTransfer.removeFile(RESTORE_FILE_NAME);
+  // A failed removal must not hide the result of the restore. The next launch removes the file.
+  const removeRestoreFile = () => fileTransfer.removeFile(RESTORE_FILE_NAME).catch(() => undefined);
 
   async function writeBackupFile(fileName: string, createdAt: number): Promise<void> {
     try {

@@ -45,6 +45,7 @@ export interface TransferService {
   /** Also resolves to null when the rider cancels. Follow a preview with `restoreBackup` or `cancelRestore`. */
   pickBackup(): Promise<BackupPreview | null>;
   restoreBackup(options: RestoreOptions): Promise<RestoreResult | null>;
+  /** Never rejects. */
   cancelRestore(): Promise<void>;
   deleteAllData(): Promise<true | null>;
   getBackupStatus(): Promise<BackupStatus>;
@@ -89,7 +90,6 @@ export function createTransferService(dependencies: TransferDependencies): Trans
 
   return {
     store,
-    // A file that cannot be removed now is removed at the next launch.
     start: () => fileTransfer.removeAllFiles().catch(() => undefined),
     shareRide: (sessionId, fileFormat) =>
       runActivity('sharingRide', () => exportActions.shareRide(sessionId, fileFormat)),
@@ -98,9 +98,7 @@ export function createTransferService(dependencies: TransferDependencies): Trans
     pickBackup: () => runBetweenRides('readingBackup', backupActions.pickBackup),
     restoreBackup: (options) =>
       runBetweenRides('restoring', () => backupActions.restorePickedBackup(options)),
-    async cancelRestore() {
-      if (store.getState().activity !== 'restoring') await backupActions.removeRestoreFile();
-    },
+    cancelRestore: backupActions.removeRestoreFile,
     deleteAllData: () => runBetweenRides('deletingData', eraseData),
     getBackupStatus: backupRepository.getBackupStatus,
     async dismissBackupReminder() {

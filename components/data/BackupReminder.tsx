@@ -1,0 +1,54 @@
+import Archive from 'lucide-react-native/icons/archive';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useShowToast } from '@/src/hooks/useToast';
+import { useBackupStatus, useTransfer, useTransferActivity } from '@/src/hooks/useTransfer';
+import { formatCount } from '@/src/utils/format';
+
+import { ACTIVITY_LABELS } from './activityLabels';
+import { useBackUp } from './useBackUp';
+
+/** Draws nothing until the reminder is due. */
+export function BackupReminder() {
+  const query = useBackupStatus();
+  const { dismissBackupReminder } = useTransfer();
+  const isBackingUp = useTransferActivity() === 'backingUp';
+  const startBackup = useBackUp();
+  const showToast = useShowToast();
+
+  function dismissReminder() {
+    dismissBackupReminder().catch(() =>
+      showToast({ tone: 'danger', message: 'Couldn’t hide the reminder. Try again.' }),
+    );
+  }
+
+  if (query.status !== 'ready' || !query.data.isReminderDue) return null;
+  return (
+    <Notice
+      icon={Archive}
+      tone="warning"
+      title={`${formatCount(query.data.ridesSinceBackupCount, 'ride')} not backed up`}
+      message="They’re only on this phone. Save a backup somewhere else to keep them safe."
+    >
+      <View className="flex-row gap-2.5">
+        <Button
+          label="Not now"
+          variant="secondary"
+          size="small"
+          className="flex-1"
+          onPress={dismissReminder}
+        />
+        <Button
+          label={isBackingUp ? ACTIVITY_LABELS.backingUp : 'Back up now'}
+          variant="inverse"
+          size="small"
+          className="flex-1"
+          isBusy={isBackingUp}
+          onPress={startBackup}
+        />
+      </View>
+    </Notice>
+  );
+}
