@@ -46,15 +46,22 @@ const WORKOUT_RECORD_TABLES = `
   JOIN sessions ON sessions.key =
     (SELECT key FROM sessions WHERE comparison_key = attempt_key ORDER BY ${BEST_ATTEMPT_ORDER} LIMIT 1)`;
 
-/** CROSS JOIN fixes the join order: SQLite walks `bests_by_value` and stops at the first match. */
+/**
+ * CROSS JOIN fixes the join order: SQLite walks `bests_by_value` and stops at the first match. `last_key`
+ * rejects most later rides from that index alone, without a lookup in `sessions`.
+ */
 function selectBestRecords(connection: SqlConnection, kind: Best['kind'], beforeMs: number) {
-  const sizeQuery = `SELECT * FROM (
-    SELECT ${BEST_RECORD_COLUMNS} FROM bests CROSS JOIN sessions ON sessions.key = session_key
-    WHERE kind = ? AND size = ? AND value > 0 AND started_at < ?
-    ORDER BY value ${isLowerBetter(kind) ? 'ASC' : 'DESC'}, started_at LIMIT 1)`;
+  const sizeQueries = BEST_SIZES[kind].map(
+    (size) => `SELECT * FROM (
+      SELECT ${BEST_RECORD_COLUMNS} FROM bests CROSS JOIN sessions ON sessions.key = session_key
+      WHERE kind = ?1 AND size = ${size} AND value > 0 AND started_at < ?2
+        AND +session_key <= (SELECT last_key FROM earlier)
+      ORDER BY value ${isLowerBetter(kind) ? 'ASC' : 'DESC'}, started_at LIMIT 1)`,
+  );
   return connection.selectRows<BestRecord>(
-    `${BEST_SIZES[kind].map(() => sizeQuery).join(' UNION ALL ')} ORDER BY size`,
-    BEST_SIZES[kind].flatMap((size) => [kind, size, beforeMs]),
+    `WITH earlier AS (SELECT max(key) AS last_key FROM sessions WHERE state = 'finished' AND started_at < ?2)
+     ${sizeQueries.join(' UNION ALL ')} ORDER BY size`,
+    [kind, beforeMs],
   );
 }
 

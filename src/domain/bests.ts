@@ -1,4 +1,4 @@
-import { getCounterDelta, getRangeEndSec, type Counter, type SampleRange } from './samples';
+import { getRangeEndSec, interpolateCounter, type Counter, type SampleRange } from './samples';
 import type { Best, Sample } from './session';
 import { getPrefixSums } from './statistics';
 
@@ -20,29 +20,28 @@ export function isBetterBest(best: Best, other: Best): boolean {
   return isLowerBetter(best.kind) ? best.value < other.value : best.value > other.value;
 }
 
+/** Returns -Infinity when no span is as long as `windowSec`. */
 function findLargestIncrease(counter: Counter, spans: readonly SampleRange[], windowSec: number) {
-  let largest: number | null = null;
+  let largest = -Infinity;
   for (const span of spans) {
-    const window = { startSec: span.startSec, durationSec: windowSec };
-    for (; getRangeEndSec(window) <= getRangeEndSec(span); window.startSec += 1) {
-      largest = Math.max(largest ?? 0, getCounterDelta(counter, window));
+    const spanEndSec = getRangeEndSec(span);
+    for (let endSec = span.startSec + windowSec; endSec <= spanEndSec; endSec += 1) {
+      largest = Math.max(largest, (counter[endSec] ?? 0) - (counter[endSec - windowSec] ?? 0));
     }
   }
   return largest;
 }
 
+/** Returns Infinity when `counter` rises by `increase` in no span. */
 function findShortestDurationSec(counter: Counter, spans: readonly SampleRange[], increase: number) {
-  let shortestSec: number | null = null;
+  let shortestSec = Infinity;
   for (const span of spans) {
+    const spanEndSec = getRangeEndSec(span);
     // The counter never decreases, so both ends of the window only move forward.
-    const window = { startSec: span.startSec, durationSec: 1 };
-    while (getRangeEndSec(window) <= getRangeEndSec(span)) {
-      if (getCounterDelta(counter, window) >= increase) {
-        shortestSec = Math.min(shortestSec ?? Infinity, window.durationSec);
-        window.startSec += 1;
-        window.durationSec -= 1;
-      } else {
-        window.durationSec += 1;
+    let startSec = span.startSec;
+    for (let endSec = startSec + 1; endSec <= spanEndSec; endSec += 1) {
+      for (; (counter[endSec] ?? 0) - (counter[startSec] ?? 0) >= increase; startSec += 1) {
+        shortestSec = Math.min(shortestSec, endSec - startSec);
       }
     }
   }
@@ -53,25 +52,19 @@ function findShortestDurationSec(counter: Counter, spans: readonly SampleRange[]
  * The ride's best efforts, ordered by kind and size. Each window lies inside one of `spans`, and a missing
  * sample counts as 0 W.
  */
-export function findBests(
-  samples: readonly Sample[],
-  calories: Counter,
-  spans: readonly SampleRange[],
-): Best[] {
+export function findBests(samples: readonly Sample[], spans: readonly SampleRange[]): Best[] {
   const energyJ = getPrefixSums(samples.map((sample) => sample.watts ?? 0));
-  const findBestWatts = (windowSec: number) => {
-    const windowEnergyJ = findLargestIncrease(energyJ, spans, windowSec);
-    return windowEnergyJ === null ? null : windowEnergyJ / windowSec;
-  };
-  const listBests = (kind: Best['kind'], findValue: (size: number) => number | null) =>
-    BEST_SIZES[kind].flatMap((size) => {
-      const value = findValue(size);
-      return value === null ? [] : [{ kind, size, value }];
-    });
+  const calories = interpolateCounter(samples, 'calories');
+
+  const listBests = (kind: Best['kind'], findValue: (size: number) => number) =>
+    BEST_SIZES[kind]
+      .map((size) => ({ kind, size, value: findValue(size) }))
+      .filter((best) => Number.isFinite(best.value));
 
   return [
-    ...listBests('calories', (windowSec) => findLargestIncrease(calories, spans, windowSec)),
-    ...listBests('power', findBestWatts),
+    // Rounded down, because a fraction from interpolation must not make a record.
+    ...listBests('calories', (windowSec) => Math.floor(findLargestIncrease(calories, spans, windowSec))),
+    ...listBests('power', (windowSec) => findLargestIncrease(energyJ, spans, windowSec) / windowSec),
     ...listBests('time', (goalCalories) => findShortestDurationSec(calories, spans, goalCalories)),
   ];
 }

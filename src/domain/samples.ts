@@ -28,11 +28,12 @@ export function getSampleValues(samples: readonly Sample[], field: 'watts' | 'rp
   return samples.map((sample) => sample[field]).filter((value) => value !== null);
 }
 
-function interpolateCounter(values: readonly (number | null)[]): number[] {
+/** The counter `field`, linear across missing samples and constant after the last reading. */
+export function interpolateCounter(samples: readonly Sample[], field: keyof Counters): Counter {
   const counter = [0];
   let previousValue = 0;
   let gapLength = 0;
-  for (const value of values) {
+  for (const { [field]: value } of samples) {
     if (value === null) {
       gapLength += 1;
       continue;
@@ -47,11 +48,10 @@ function interpolateCounter(values: readonly (number | null)[]): number[] {
   return counter.concat(new Array<number>(gapLength).fill(previousValue));
 }
 
-/** Both counters, linear across missing samples and constant after the last reading. */
 export function interpolateCounters(samples: readonly Sample[]): Counters {
   return {
-    calories: interpolateCounter(samples.map((sample) => sample.calories)).map(Math.round),
-    distanceM: interpolateCounter(samples.map((sample) => sample.distanceM)),
+    calories: interpolateCounter(samples, 'calories').map(Math.round),
+    distanceM: interpolateCounter(samples, 'distanceM'),
   };
 }
 

@@ -142,6 +142,6 @@ export function summarizeSession(recording: Recording, options: SummaryOptions):
     healthSyncState: options.healthSyncState,
     healthRecordId: null,
   };
-  const bests = findBests(samples, counters.calories, getActiveSpans({ session, pauses }));
+  const bests = findBests(samples, getActiveSpans({ session, pauses }));
   return { session, intervals, samples, pauses, bests };
 }
