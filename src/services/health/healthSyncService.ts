@@ -95,7 +95,7 @@ export function createHealthSyncService(dependencies: Dependencies): HealthSyncS
     try {
       const permission = publishPermission(await healthSink.getPermission());
       const canAsk = permission.status === 'undetermined' || permission.status === 'denied';
-      return shouldAsk && canAsk && appState.isForeground() ? await askForPermission() : permission;
+      return shouldAsk && canAsk ? await askForPermission() : permission;
     } catch {
       return null;
     }
@@ -104,7 +104,11 @@ export function createHealthSyncService(dependencies: Dependencies): HealthSyncS
   async function syncPendingSessions(): Promise<void> {
     const pendingIds = await healthSyncRepository.getPendingSessionIds();
     const isEnabled = settingsStore.getState().healthSync;
-    const permission = await resolvePermission({ shouldAsk: isEnabled && pendingIds.length > 0 });
+    // Read before the request: Health Connect's dialog moves the app to the background for a moment.
+    const isForeground = appState.isForeground();
+    const permission = await resolvePermission({
+      shouldAsk: isEnabled && isForeground && pendingIds.length > 0,
+    });
 
     if (!isEnabled) {
       blockedSessionIds.clear();
@@ -116,7 +120,7 @@ export function createHealthSyncService(dependencies: Dependencies): HealthSyncS
       const sessionIds = new Set([...blockedSessionIds, ...pendingIds]);
       blockedSessionIds.clear();
       for (const sessionId of sessionIds) await saveSession(sessionId).catch(() => failSession(sessionId));
-    } else if (pendingIds.length > 0 && appState.isForeground()) {
+    } else if (pendingIds.length > 0 && isForeground) {
       for (const sessionId of pendingIds) {
         blockedSessionIds.add(sessionId);
         await setSyncState(sessionId, 'failed');
