@@ -1,12 +1,13 @@
 import {
   BACKUP_REMINDER_RIDE_COUNT,
+  TransferRefusedError,
   type BackupPreview,
   type BackupStatus,
   type RestoreResult,
 } from '@/src/domain/transfer';
 
 import { mergeSnapshot, type RestoreOptions } from './backupMerge';
-import { refuseIfCorrupt, validateSnapshot } from './backupValidation';
+import { validateSnapshot } from './backupValidation';
 import type { DatabaseAdapter, SchemaName, SqlConnection } from './database';
 import { runInTransaction, type QueryQueue } from './queryQueue';
 import { selectRow } from './selectRow';
@@ -92,7 +93,12 @@ export function createBackupRepository(queue: QueryQueue): BackupRepository {
             return selectRow<BackupPreview>(database, PREVIEW_SQL);
           }),
         )
-        .catch(refuseIfCorrupt),
+        .catch((error: unknown) => {
+          // The inspection only reads, so an error from SQLite means that it cannot parse the file.
+          throw error instanceof TransferRefusedError
+            ? error
+            : new TransferRefusedError('corruptFile', String(error));
+        }),
 
     restoreBackup: (filePath, options) =>
       queue.runTask((database) =>

@@ -4,15 +4,6 @@ import { ROW_CONDITIONS } from './backupRowConditions';
 import type { SchemaName, SqlConnection } from './database';
 import { selectRow } from './selectRow';
 
-/** The messages of SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite reports no result code that both platforms share. */
-const CORRUPTION_PATTERN = /malformed|not a database|unsupported file format/;
-
-/** Rethrows `error`, as a refusal when SQLite could not parse the file. */
-export function refuseIfCorrupt(error: unknown): never {
-  const message = String(error);
-  throw CORRUPTION_PATTERN.test(message) ? new TransferRefusedError('corruptFile', message) : error;
-}
-
 async function getSchemaSql(connection: SqlConnection, schemaName: SchemaName): Promise<string> {
   return JSON.stringify(
     await connection.selectRows(`SELECT type, name, sql FROM ${schemaName}.sqlite_schema ORDER BY name`),
