@@ -28,6 +28,7 @@ function createNativeProject(platform) {
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    globalSetup: '<rootDir>/test/support/compileNativeStyles.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeTests.ts'],
   };
 }

@@ -1,8 +1,8 @@
 import type { BleTransport } from '@/src/bluetooth/bleTransport';
 import type { DatabaseAdapter } from '@/src/db/database';
 import type { CueKind } from '@/src/domain/cue';
+import type { AppStateSource } from '@/src/utils/appStateSource';
 import type { Clock } from '@/src/utils/clock';
-import type { Unsubscribe } from '@/src/utils/emitter';
 
 import type { HealthSink } from './health/healthSink';
 import type { FileTransfer } from './transfer/fileTransfer';
@@ -41,11 +41,6 @@ export interface KeepAwake {
 export interface Orientation {
   allowRotation(): void;
   lockPortrait(): void;
-}
-
-export interface AppStateSource {
-  isForeground(): boolean;
-  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
 /** Everything that the app needs from the device. An entry point builds it and passes it to `createApp`. */

@@ -1,0 +1,46 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { mergeClasses } from '@/src/utils/mergeClasses';
+
+const LINE_HEIGHT_RATIO = 1.2;
+
+interface NumberTextProps extends Omit<TextProps, 'children'> {
+  value: string;
+  /** Font size in points. */
+  size: number;
+  /** Small text after the value, on its baseline. */
+  unit?: string;
+  unitClassName?: string;
+}
+
+/** A figure on one line, with digits of equal width so that it stays still as it changes. */
+export function NumberText({
+  value,
+  size,
+  unit,
+  className,
+  unitClassName,
+  style,
+  ...props
+}: NumberTextProps) {
+  return (
+    <NativeText
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.3}
+      className={mergeClasses('font-number text-foreground', className)}
+      style={[
+        { fontSize: size, lineHeight: Math.round(size * LINE_HEIGHT_RATIO), fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...props}
+    >
+      {value}
+      {unit ? (
+        <NativeText className={mergeClasses('font-bold text-[12px] text-muted', unitClassName)}>
+          {' '}
+          {unit}
+        </NativeText>
+      ) : null}
+    </NativeText>
+  );
+}

@@ -1,0 +1,12 @@
+import { router, useNavigation } from 'expo-router';
+import { useCallback } from 'react';
+
+/** The returned function leaves this screen once, however often it is called, also when a link opened it. */
+export function useGoBack(): () => void {
+  const navigation = useNavigation();
+  return useCallback(() => {
+    if (!navigation.isFocused()) return;
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+  }, [navigation]);
+}

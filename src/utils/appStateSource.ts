@@ -1,0 +1,6 @@
+import type { Unsubscribe } from './emitter';
+
+export interface AppStateSource {
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
