@@ -1,4 +1,4 @@
-import type { AppStateSource } from '@/src/services/platformServices';
+import type { AppStateSource } from '@/src/utils/appStateSource';
 import { createEmitter } from '@/src/utils/emitter';
 
 export class FakeAppState implements AppStateSource {

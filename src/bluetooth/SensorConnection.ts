@@ -1,4 +1,4 @@
-import type { AppStateSource } from '@/src/services/platformServices';
+import type { AppStateSource } from '@/src/utils/appStateSource';
 import type { CancelTimer, Clock } from '@/src/utils/clock';
 import type { Unsubscribe } from '@/src/utils/emitter';
 

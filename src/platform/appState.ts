@@ -1,6 +1,6 @@
 import { AppState, type AppStateStatus } from 'react-native';
 
-import type { AppStateSource } from '@/src/services/platformServices';
+import type { AppStateSource } from '@/src/utils/appStateSource';
 
 /** iOS reports `inactive` under a system sheet or Control Centre, where the app is still visible and running. */
 function isForegroundStatus(status: AppStateStatus): boolean {

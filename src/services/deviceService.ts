@@ -11,9 +11,9 @@ import {
 import { BIKE_PROFILE, HR_PROFILE } from '@/src/bluetooth/sensorProfiles';
 import type { DeviceRepository } from '@/src/db/deviceRepository';
 import { getDeviceRole, type Device, type DeviceRole } from '@/src/domain/device';
+import type { AppStateSource } from '@/src/utils/appStateSource';
 import type { CancelTimer, Clock } from '@/src/utils/clock';
 
-import type { AppStateSource } from './platformServices';
 import { createRememberedDevices, findLatestDevice } from './rememberedDevices';
 import { createScanControl } from './scanControl';
 

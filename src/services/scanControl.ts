@@ -2,9 +2,8 @@ import type { BleTransport } from '@/src/bluetooth/bleTransport';
 import type { BluetoothAccess } from '@/src/bluetooth/bluetoothAccess';
 import { createScanner } from '@/src/bluetooth/scanner';
 import type { Device } from '@/src/domain/device';
+import type { AppStateSource } from '@/src/utils/appStateSource';
 import type { Clock } from '@/src/utils/clock';
-
-import type { AppStateSource } from './platformServices';
 
 interface ScanControlDependencies {
   bleTransport: BleTransport;

@@ -1,6 +1,5 @@
+import type { AppStateSource } from '@/src/utils/appStateSource';
 import type { Clock } from '@/src/utils/clock';
-
-import type { AppStateSource } from './platformServices';
 
 /** The two clocks tick separately, so a smaller difference between them is noise. */
 const SKEW_TOLERANCE_MS = 250;

@@ -4,11 +4,11 @@ import type { HealthSyncRepository } from '@/src/db/healthSyncRepository';
 import type { SessionRepository } from '@/src/db/sessionRepository';
 import type { HealthSyncState } from '@/src/domain/session';
 import type { Settings } from '@/src/domain/settings';
+import type { AppStateSource } from '@/src/utils/appStateSource';
 import type { Unsubscribe } from '@/src/utils/emitter';
 import type { ReadonlyStore } from '@/src/utils/readonlyStore';
 
 import type { DataChanges } from '../dataChanges';
-import type { AppStateSource } from '../platformServices';
 import { canSaveWorkout, type HealthPermission, type HealthSink } from './healthSink';
 import { buildHealthWorkout } from './healthWorkout';
 
