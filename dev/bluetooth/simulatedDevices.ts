@@ -31,7 +31,7 @@ export function createSimulatedDevices(clock: Clock) {
   strap.peripheral.rssiDbm = -52;
   watch.peripheral.rssiDbm = -66;
 
-  return { bleTransport, bike, secondBike, strap, watch };
+  return { bleTransport, rider, bike, secondBike, strap, watch };
 }
 
 export type SimulatedDevices = ReturnType<typeof createSimulatedDevices>;

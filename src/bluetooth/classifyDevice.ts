@@ -1,17 +1,11 @@
-import type { DeviceKind } from '@/src/domain/device';
+import { ECHO_BIKE_NAME_PREFIX, type DeviceKind } from '@/src/domain/device';
 
 import type { Advertisement } from './bleTransport';
 import { FITNESS_MACHINE_SERVICE, HEART_RATE_SERVICE } from './gatt';
 
-const ECHO_BIKE_NAME = /^ECHO_BIKE_/i;
-
 /** Only the icon and the label depend on this guess. */
 const WATCH_NAME =
   /watch|forerunner|f[eē]nix|epix|enduro|venu|v[ií]voactive|instinct|vantage|grit|ignite|pacer|whoop|amazfit|fitbit|charge|coros pace|apex|suunto (race|run|vertical)/i;
-
-export function isEchoBikeName(name: string): boolean {
-  return ECHO_BIKE_NAME.test(name);
-}
 
 /** Returns null when a later advertisement has to decide: a fitness machine is recognized by its name. */
 export function classifyDevice({
@@ -20,7 +14,7 @@ export function classifyDevice({
 }: Pick<Advertisement, 'name' | 'serviceUuids'>): DeviceKind | 'unsupported' | null {
   if (serviceUuids.includes(FITNESS_MACHINE_SERVICE)) {
     if (!name) return null;
-    return isEchoBikeName(name) ? 'bike' : 'unsupported';
+    return ECHO_BIKE_NAME_PREFIX.test(name) ? 'bike' : 'unsupported';
   }
   if (serviceUuids.includes(HEART_RATE_SERVICE)) return name && WATCH_NAME.test(name) ? 'watch' : 'hrStrap';
   return null;

@@ -1,3 +1,4 @@
+import { READING_RANGES } from '@/src/domain/readingRanges';
 import type { BikeReading } from '@/src/domain/readings';
 
 import { isBitSet, readUnsigned } from './packetFields';
@@ -18,12 +19,12 @@ const MORE_DATA_MASK = 0b1;
 const FIELDS: readonly Field[] = [
   { flagBit: 0, byteCount: 2, target: { key: 'speedKmh', divisor: 100, maxValue: 144 } },
   { flagBit: 1, byteCount: 2 }, // Average speed
-  { flagBit: 2, byteCount: 2, target: { key: 'rpm', divisor: 2, maxValue: 200 } },
+  { flagBit: 2, byteCount: 2, target: { key: 'rpm', divisor: 2, maxValue: READING_RANGES.rpm.max } },
   { flagBit: 3, byteCount: 2 }, // Average cadence
   { flagBit: 4, byteCount: 3, target: { key: 'totalDistanceM', divisor: 1, maxValue: 0xffffff } },
   { flagBit: 5, byteCount: 2 }, // Resistance
   // Power is signed. Read as unsigned, a negative value exceeds maxValue.
-  { flagBit: 6, byteCount: 2, target: { key: 'watts', divisor: 1, maxValue: 3000 } },
+  { flagBit: 6, byteCount: 2, target: { key: 'watts', divisor: 1, maxValue: READING_RANGES.watts.max } },
   { flagBit: 7, byteCount: 2 }, // Average power
   // 0xffff means "unavailable".
   { flagBit: 8, byteCount: 2, target: { key: 'totalCalories', divisor: 1, maxValue: 0xfffe } },

@@ -10,11 +10,11 @@ import {
 } from '@/src/bluetooth/LinkController';
 import { BIKE_PROFILE, HR_PROFILE } from '@/src/bluetooth/sensorProfiles';
 import type { DeviceRepository } from '@/src/db/deviceRepository';
-import { getDeviceRole, type Device, type DeviceRole } from '@/src/domain/device';
+import { findLatestDevice, getDeviceRole, type Device, type DeviceRole } from '@/src/domain/device';
 import type { AppStateSource } from '@/src/utils/appStateSource';
 import type { CancelTimer, Clock } from '@/src/utils/clock';
 
-import { createRememberedDevices, findLatestDevice } from './rememberedDevices';
+import { createRememberedDevices } from './rememberedDevices';
 import { createScanControl } from './scanControl';
 
 /** A gym's bike serves one phone at a time, so an idle app must not hold it. */

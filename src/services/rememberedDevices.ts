@@ -1,17 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { DeviceRepository } from '@/src/db/deviceRepository';
-import { getDeviceRole, type Device, type DeviceRole, type RememberedDevice } from '@/src/domain/device';
+import type { Device, RememberedDevice } from '@/src/domain/device';
 import type { Clock } from '@/src/utils/clock';
 import type { ReadonlyStore } from '@/src/utils/readonlyStore';
 
 export interface RememberedDevicesState {
   /** Most recently connected first. */
   devices: readonly RememberedDevice[];
-}
-
-export function findLatestDevice(devices: readonly RememberedDevice[], role: DeviceRole) {
-  return devices.find(({ kind }) => getDeviceRole(kind) === role);
 }
 
 export function createRememberedDevices(deviceRepository: DeviceRepository, clock: Clock) {

@@ -1,0 +1,48 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PressableCard } from '@/components/ui/Card';
+import { RIDE_ICONS } from '@/components/ui/rideIcons';
+import { Row } from '@/components/ui/Row';
+import type { SessionMode } from '@/src/domain/session';
+import { useThemeColors } from '@/src/hooks/useTheme';
+import { mergeClasses } from '@/src/utils/mergeClasses';
+
+interface RideOptionProps {
+  mode: SessionMode;
+  title: string;
+  subtitle: string;
+  selectedMode: SessionMode;
+  onSelect: (mode: SessionMode) => void;
+  children?: ReactNode;
+}
+
+export function RideOption({ mode, title, subtitle, selectedMode, onSelect, children }: RideOptionProps) {
+  const colors = useThemeColors();
+  const isSelected = mode === selectedMode;
+  const radio = (
+    <View
+      className={mergeClasses(
+        'h-6 w-6 items-center justify-center rounded-full border',
+        isSelected ? 'border-primary bg-primary' : 'border-muted',
+      )}
+    >
+      {isSelected && <Check size={15} color={colors.onPrimary} strokeWidth={3.2} />}
+    </View>
+  );
+
+  return (
+    <PressableCard
+      role="radio"
+      aria-label={title}
+      accessibilityHint={subtitle}
+      aria-checked={isSelected}
+      onPress={() => onSelect(mode)}
+      className={mergeClasses('py-0', isSelected && 'border-primary')}
+    >
+      <Row {...RIDE_ICONS[mode]} title={title} subtitle={subtitle} accessory={radio} />
+      {children ? <View className="pb-3.5">{children}</View> : null}
+    </PressableCard>
+  );
+}

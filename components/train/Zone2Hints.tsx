@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+
+import { useLinkStatus } from '@/src/hooks/useDevices';
+import { useSettings } from '@/src/hooks/useSettings';
+
+import { HintRow } from './HintRow';
+
+export function Zone2Hints() {
+  const { maxHr, isMaxHrSet, zone2LowBpm } = useSettings();
+  const hasHrSource = useLinkStatus('hr').state === 'connected';
+  const isRangeAssumed = !isMaxHrSet && zone2LowBpm === null;
+
+  return (
+    <View aria-live="polite" className="px-1">
+      {!hasHrSource && (
+        <HintRow
+          icon={TriangleAlert}
+          tone="warning"
+          message="Zone 2 needs heart rate"
+          actionLabel="Connect"
+          spokenActionLabel="Connect a heart rate source"
+          onPress={() => router.navigate('/scan')}
+        />
+      )}
+      {isRangeAssumed && (
+        <HintRow
+          icon={Info}
+          message={`Assumes a max heart rate of ${maxHr}`}
+          actionLabel="Set yours"
+          onPress={() => router.navigate('/settings/zones')}
+        />
+      )}
+    </View>
+  );
+}
