@@ -90,7 +90,7 @@ export function buildHealthConnectRecords(
       ...buildBase('Power', chunk, index),
       samples: chunk.points.map(({ timeMs, value }) => ({
         time: formatTime(timeMs),
-        power: { value, unit: 'watts' },
+        power: { value, unit: 'watts' as const },
       })),
     })),
     cadence: splitSeries(workout.cadenceRpm).map((chunk, index) => ({

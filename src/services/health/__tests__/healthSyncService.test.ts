@@ -1,0 +1,280 @@
+import { setImmediate as waitForPendingPromises } from 'node:timers/promises';
+
+import { createStore } from 'zustand/vanilla';
+
+import { FakeAppState } from '@/dev/FakeAppState';
+import { createHealthSyncRepository } from '@/src/db/healthSyncRepository';
+import { createSessionRepository } from '@/src/db/sessionRepository';
+import { DEFAULT_SETTINGS } from '@/src/domain/settings';
+import { createEmitter } from '@/src/utils/emitter';
+import { FakeHealthSink } from '@/test/support/FakeHealthSink';
+import { buildSessionDetail } from '@/test/support/buildRecording';
+import { openTestDatabase } from '@/test/support/openTestDatabase';
+
+import { createHealthSyncService } from '../healthSyncService';
+
+const RIDE_ID = 'ride-1';
+
+async function startHealthSync(behavior) {
+  const { queue } = await openTestDatabase();
+  const dependencies = {
+    healthSink: new FakeHealthSink(behavior),
+    healthSyncRepository: createHealthSyncRepository(queue),
+    sessionRepository: createSessionRepository(queue),
+    settingsStore: createStore(() => DEFAULT_SETTINGS),
+    appState: new FakeAppState(),
+    dataChanges: createEmitter(),
+  };
+  const { sessionRepository, dataChanges, appState } = dependencies;
+
+  async function launchService() {
+    const service = createHealthSyncService(dependencies);
+    service.start();
+    await waitForPendingPromises();
+    return service;
+  }
+
+  async function finishRide({ id = RIDE_ID, healthSyncState = 'pending', durationSec = 120 } = {}) {
+    const detail = buildSessionDetail({ id, segments: [{ durationSec }] });
+    const session = { ...detail.session, healthSyncState };
+    await sessionRepository.saveFinishedSession({ ...detail, session }, { storedSampleCount: 0 });
+    dataChanges.emit('sessions');
+    await waitForPendingPromises();
+  }
+
+  async function setForeground(isForeground) {
+    appState.setForeground(isForeground);
+    await waitForPendingPromises();
+  }
+
+  return { ...dependencies, service: await launchService(), launchService, finishRide, setForeground };
+}
+
+describe('with permission', () => {
+  it('asks for nothing until a ride is finished', async () => {
+    const { healthSink, service } = await startHealthSync('grant');
+
+    expect(healthSink.requestCount).toBe(0);
+    expect(service.store.getState().permission).toEqual({ status: 'undetermined' });
+  });
+
+  it('saves a finished ride and stores its record id', async () => {
+    const { finishRide, sessionRepository } = await startHealthSync('grant');
+
+    await finishRide();
+
+    expect(await sessionRepository.getSession(RIDE_ID)).toMatchObject({
+      healthSyncState: 'saved',
+      healthRecordId: 'health-ride-1',
+    });
+  });
+
+  it('announces the change of state', async () => {
+    const { finishRide, dataChanges } = await startHealthSync('grant');
+    const listener = jest.fn();
+    dataChanges.subscribe(listener);
+
+    await finishRide();
+
+    expect(listener).toHaveBeenLastCalledWith('healthSync');
+  });
+
+  it.each(['grant', 'partlyGrant'])('asks once and saves two rides after %s', async (behavior) => {
+    const { finishRide, healthSink } = await startHealthSync(behavior);
+
+    await finishRide({ id: 'ride-1' });
+    await finishRide({ id: 'ride-2' });
+
+    expect(healthSink.requestCount).toBe(1);
+    expect([...healthSink.workouts.keys()]).toEqual(['ride-1', 'ride-2']);
+  });
+
+  it.each(['off', 'failed', 'saved'])('does not write a ride that arrives as %s', async (healthSyncState) => {
+    const { finishRide, healthSink } = await startHealthSync('grant');
+
+    await finishRide({ healthSyncState });
+
+    expect(healthSink.saveCount).toBe(0);
+  });
+
+  it('marks a ride without samples off', async () => {
+    const { finishRide, service } = await startHealthSync('grant');
+
+    await finishRide({ durationSec: 0 });
+
+    expect(await service.getSyncState(RIDE_ID)).toBe('off');
+  });
+
+  it('marks a pending ride off, without asking, when sync is switched off', async () => {
+    const { finishRide, service, settingsStore, healthSink } = await startHealthSync('grant');
+    settingsStore.setState({ healthSync: false });
+
+    await finishRide();
+
+    expect(await service.getSyncState(RIDE_ID)).toBe('off');
+    expect(healthSink.requestCount).toBe(0);
+  });
+
+  it('saves at launch a ride that a kill left pending', async () => {
+    const { finishRide, service, launchService } = await startHealthSync('grant');
+    service.stop();
+    await finishRide();
+
+    const relaunchedService = await launchService();
+
+    expect(await relaunchedService.getSyncState(RIDE_ID)).toBe('saved');
+  });
+
+  it('writes a ride once when triggers arrive during its save', async () => {
+    const { finishRide, service, healthSink, setForeground } = await startHealthSync('stall');
+    await finishRide();
+
+    await setForeground(true);
+    const retry = service.retry(RIDE_ID);
+    await waitForPendingPromises();
+    healthSink.setBehavior('grant');
+    await retry;
+
+    expect(healthSink.saveCount).toBe(1);
+  });
+
+  it('removes its listeners on stop', async () => {
+    const { service, appState, dataChanges } = await startHealthSync('grant');
+
+    service.stop();
+
+    expect(appState.getListenerCount() + dataChanges.getListenerCount()).toBe(0);
+  });
+});
+
+describe('when the store fails', () => {
+  it('marks the ride failed, with no prompt', async () => {
+    const { finishRide, service } = await startHealthSync('fail');
+
+    await finishRide();
+
+    expect(await service.getSyncState(RIDE_ID)).toBe('failed');
+    expect(service.store.getState().isPromptDue).toBe(false);
+  });
+
+  it('marks the ride failed when the permission cannot be read', async () => {
+    const { finishRide, service, healthSink } = await startHealthSync('grant');
+    jest.spyOn(healthSink, 'getPermission').mockRejectedValue(new Error('SERVICE_UNAVAILABLE'));
+
+    await finishRide();
+
+    expect(await service.getSyncState(RIDE_ID)).toBe('failed');
+  });
+
+  it('saves the ride on retry', async () => {
+    const { finishRide, service, healthSink } = await startHealthSync('fail');
+    await finishRide();
+    healthSink.setBehavior('grant');
+
+    await service.retry(RIDE_ID);
+
+    expect(await service.getSyncState(RIDE_ID)).toBe('saved');
+  });
+
+  it('keeps syncing after a database error', async () => {
+    const { finishRide, service, healthSyncRepository, setForeground } = await startHealthSync('grant');
+    jest.spyOn(healthSyncRepository, 'getPendingSessionIds').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+    await finishRide();
+
+    await setForeground(true);
+
+    expect(await service.getSyncState(RIDE_ID)).toBe('saved');
+  });
+});
+
+describe('without permission', () => {
+  it.each([
+    ['deny', true],
+    ['updateRequired', true],
+    ['unavailable', false],
+  ])('marks the ride failed after %s, with isPromptDue %s', async (behavior, expectedIsPromptDue) => {
+    const { finishRide, service } = await startHealthSync(behavior);
+
+    await finishRide();
+
+    expect(await service.getSyncState(RIDE_ID)).toBe('failed');
+    expect(service.store.getState().isPromptDue).toBe(expectedIsPromptDue);
+  });
+
+  it('does not ask or prompt again on a return to the foreground', async () => {
+    const { finishRide, service, healthSink, setForeground } = await startHealthSync('deny');
+    await finishRide();
+    service.dismissPrompt();
+
+    await setForeground(true);
+
+    expect(healthSink.requestCount).toBe(1);
+    expect(service.store.getState().isPromptDue).toBe(false);
+  });
+
+  it('does not ask twice when the dialog itself moves the app to the background', async () => {
+    const { finishRide, healthSink, appState, setForeground } = await startHealthSync('deny');
+    const requestPermission = jest.spyOn(healthSink, 'requestPermission').mockImplementation(async () => {
+      appState.setForeground(false);
+      return { status: 'denied' };
+    });
+    await finishRide();
+
+    await setForeground(true);
+
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('saves the ride when the rider returns from allowing access in the settings', async () => {
+    const { finishRide, service, healthSink, setForeground } = await startHealthSync('deny');
+    await finishRide();
+
+    healthSink.setBehavior('grant');
+    await setForeground(true);
+
+    expect(await service.getSyncState(RIDE_ID)).toBe('saved');
+  });
+
+  it('shares one request between concurrent callers', async () => {
+    const { service, healthSink } = await startHealthSync('deny');
+
+    await Promise.all([service.requestPermission(), service.requestPermission()]);
+
+    expect(healthSink.requestCount).toBe(1);
+  });
+});
+
+describe('in the background', () => {
+  it('leaves a ride pending instead of asking for permission', async () => {
+    const { finishRide, service, healthSink, setForeground } = await startHealthSync('grant');
+    await setForeground(false);
+
+    await finishRide();
+
+    expect(healthSink.requestCount).toBe(0);
+    expect(await service.getSyncState(RIDE_ID)).toBe('pending');
+  });
+
+  it('asks and saves on the return to the foreground', async () => {
+    const { finishRide, service, setForeground } = await startHealthSync('grant');
+    await setForeground(false);
+    await finishRide();
+
+    await setForeground(true);
+
+    expect(await service.getSyncState(RIDE_ID)).toBe('saved');
+  });
+
+  it.each([
+    ['grant', 'saved'],
+    ['fail', 'pending'],
+  ])('with permission and behavior %s leaves the ride %s', async (behavior, expectedState) => {
+    const { finishRide, service, setForeground } = await startHealthSync(behavior);
+    await service.requestPermission();
+    await setForeground(false);
+
+    await finishRide();
+
+    expect(await service.getSyncState(RIDE_ID)).toBe(expectedState);
+  });
+});
