@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import Svg, { Line } from 'react-native-svg';
-
-import { useThemeColors } from '@/src/hooks/useTheme';
+import Svg from 'react-native-svg';
 
 import { ChartAxes } from './ChartAxes';
 import { ChartCursor, type ChartCursorHandlers } from './ChartCursor';
 import { ChartFrame, type ChartFrameProps } from './ChartFrame';
 import { buildChartLayout, type ChartLayout } from './chartLayout';
 import type { ChartAxis, ChartSeries } from './chartTypes';
+import { ReferenceLine } from './ReferenceLine';
 import { SeriesPath } from './SeriesPath';
 
 interface LineChartProps extends ChartFrameProps, Partial<ChartCursorHandlers> {
@@ -31,7 +30,6 @@ export function LineChart({
   onTap,
   ...frameProps
 }: LineChartProps) {
-  const colors = useThemeColors();
   const hasLeftMargin = series.some(({ markers }) => markers === 'all');
   return (
     <ChartFrame {...frameProps}>
@@ -44,17 +42,7 @@ export function LineChart({
               {series.map((oneSeries, index) => (
                 <SeriesPath key={index} series={oneSeries} layout={layout} />
               ))}
-              {referenceY !== null && (
-                <Line
-                  x1={layout.left}
-                  x2={layout.right}
-                  y1={layout.scaleY(referenceY)}
-                  y2={layout.scaleY(referenceY)}
-                  stroke={colors.foreground}
-                  strokeWidth={1.5}
-                  strokeDasharray="5 4"
-                />
-              )}
+              {referenceY !== null && <ReferenceLine layout={layout} y={referenceY} />}
               {renderOverlay?.(layout)}
             </Svg>
             {getReading && <ChartCursor layout={layout} getReading={getReading} onTap={onTap} />}

@@ -79,6 +79,10 @@ export function getWattsPerBpm(samples: readonly Sample[]): number | null {
   return getSum(getSampleValues(pairedSamples, 'watts')) / getSum(getSampleValues(pairedSamples, 'hr'));
 }
 
+export function getAveragePaceSecPerKm(durationSec: number, distanceM: number): number | null {
+  return distanceM > 0 ? (durationSec * 1000) / distanceM : null;
+}
+
 /** A boundary that reaches past the last sample was cut short by the end of the ride. */
 function clipBoundary(boundary: IntervalBoundary, sampleCount: number): IntervalBoundary {
   if (getRangeEndSec(boundary) <= sampleCount) return boundary;
@@ -91,14 +95,13 @@ function summarizeIntervals(recording: Recording, counters: Counters, createId: 
     .filter((boundary) => boundary.durationSec > 0)
     .map((boundary, index) => {
       const statistics = getRangeStatistics(recording.samples, counters, boundary);
-      const distanceKm = statistics.distanceM / 1000;
       return {
         ...boundary,
         ...statistics,
         id: createId(),
         sessionId: recording.setup.id,
         index,
-        avgPaceSecPerKm: distanceKm > 0 ? boundary.durationSec / distanceKm : null,
+        avgPaceSecPerKm: getAveragePaceSecPerKm(boundary.durationSec, statistics.distanceM),
       };
     });
 }

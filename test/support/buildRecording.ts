@@ -104,13 +104,16 @@ export function buildRecording({ segments, boundaries, pauses = [], ...setup }: 
   };
 }
 
-export function buildSessionDetail(options: RideOptions): SessionDetail {
-  const recording = buildRecording(options);
+export function summarizeRecording(recording: Recording): SessionDetail {
   let idCount = 0;
   return summarizeSession(recording, {
     createId: () => `${recording.setup.id}-interval-${(idCount += 1)}`,
     healthSyncState: 'off',
   });
+}
+
+export function buildSessionDetail(options: RideOptions): SessionDetail {
+  return summarizeRecording(buildRecording(options));
 }
 
 /** The segments of `buildStructure()`: for each entry of `rounds`, 20 s of that work and 10 s of easy rest. */

@@ -1,0 +1,43 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+
+import { useShowDialog } from '@/src/hooks/useDialog';
+import { useDeleteSession } from '@/src/hooks/useSessionDetail';
+import { useShowToast } from '@/src/hooks/useToast';
+
+/** `isDeleting` stays true after the delete, while `onDeleted` takes the screen away. */
+export function useConfirmDelete(sessionId: string, onDeleted: () => void) {
+  const deleteSession = useDeleteSession();
+  const showDialog = useShowDialog();
+  const showToast = useShowToast();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function deleteRide() {
+    setIsDeleting(true);
+    try {
+      await deleteSession(sessionId);
+    } catch {
+      setIsDeleting(false);
+      showToast({ tone: 'danger', message: 'That ride wasn’t deleted. Try again.' });
+      return;
+    }
+    showToast({ tone: 'success', message: 'Ride deleted' });
+    onDeleted();
+  }
+
+  function confirmDelete() {
+    showDialog({
+      icon: Trash,
+      tone: 'danger',
+      title: 'Delete this ride?',
+      message:
+        'It leaves your history, trends and records for good. If it was saved to your health app, that record stays there.',
+      actions: [
+        { label: 'Delete', variant: 'dangerSolid', onPress: () => void deleteRide() },
+        { label: 'Keep ride', variant: 'secondary' },
+      ],
+    });
+  }
+
+  return { confirmDelete, isDeleting };
+}
