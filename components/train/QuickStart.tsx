@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { SessionMode } from '@/src/domain/session';
+import { getZone2Range } from '@/src/domain/zones';
+import { useSettings } from '@/src/hooks/useSettings';
+import { formatBpmRange, MODE_LABELS } from '@/src/utils/labels';
+
+import { RideOption } from './RideOption';
+
+interface QuickStartProps {
+  selectedMode: SessionMode;
+  onSelect: (mode: SessionMode) => void;
+}
+
+export function QuickStart(selection: QuickStartProps) {
+  const zone2Range = getZone2Range(useSettings());
+  return (
+    <>
+      <SectionLabel title="Quick start" />
+      <View role="radiogroup" aria-label="Ride" className="gap-2.5">
+        <RideOption
+          {...selection}
+          mode="free"
+          title={MODE_LABELS.free}
+          subtitle="No timer. Pauses when you stop."
+        />
+        <RideOption
+          {...selection}
+          mode="zone2"
+          title={MODE_LABELS.zone2}
+          subtitle={`Hold ${formatBpmRange(zone2Range)} bpm`}
+        />
+      </View>
+    </>
+  );
+}
