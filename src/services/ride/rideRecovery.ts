@@ -65,7 +65,8 @@ export function createRideRecovery({
     try {
       await action(ride);
       setOffer(null);
-      await loadRide();
+      // An older ride that cannot be read now is offered at the next launch.
+      await loadRide().catch(() => undefined);
       return ride.setup.id;
     } finally {
       isResolving = false;
