@@ -4,6 +4,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 
 import { THEME_COLORS } from '@/src/theme/tokens';
+import { LAUNCH_OPTIONS } from '@/test/browser/chromium';
 
 const IMAGE_DIRECTORY = path.join(__dirname, '../assets/images');
 const { primary, raised, background } = THEME_COLORS.dark;
@@ -43,7 +44,7 @@ const ICONS: Icon[] = [
 
 async function generateIcons(): Promise<void> {
   const markSvg = readFileSync(path.join(IMAGE_DIRECTORY, 'mark.svg'), 'utf8');
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+  const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
     const page = await browser.newPage();
     for (const { fileName, sizePx, markPct, color, groundCss = '' } of ICONS) {
