@@ -2,6 +2,8 @@ import { Stack } from 'expo-router/stack';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { HealthPermissionPrompt } from '@/components/health/HealthPermissionPrompt';
+import { InterruptedRidePrompt } from '@/components/launch/InterruptedRidePrompt';
 import { LaunchGate } from '@/components/launch/LaunchGate';
 import { SystemTheme } from '@/components/launch/SystemTheme';
 import { DialogHost } from '@/components/ui/DialogHost';
@@ -31,6 +33,8 @@ export default function RootLayout() {
         <LaunchGate>
           <DialogHost>
             <Stack screenOptions={({ route }) => ({ headerShown: false, ...OPTIONS_BY_ROUTE[route.name] })} />
+            <InterruptedRidePrompt />
+            <HealthPermissionPrompt />
           </DialogHost>
           <ToastHost />
         </LaunchGate>

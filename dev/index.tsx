@@ -20,6 +20,7 @@ import { FakeHealthSink } from '@/test/support/FakeHealthSink';
 
 import { createSimulatedDevices } from './bluetooth/simulatedDevices';
 import { createBrowserStorage } from './browser/browserStorage';
+import { Simulator } from './simulator/Simulator';
 
 const devices = createSimulatedDevices(systemClock);
 const healthSink = new FakeHealthSink();
@@ -51,7 +52,11 @@ void app.launch.start();
 Object.assign(globalThis, { squall: { app, platform, devices, healthSink } });
 
 function DevRoot() {
-  return <AppRoot app={app} />;
+  return (
+    <Simulator app={app} devices={devices} healthSink={healthSink}>
+      <AppRoot app={app} />
+    </Simulator>
+  );
 }
 
 registerRootComponent(DevRoot);

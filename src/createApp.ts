@@ -3,15 +3,18 @@ import { createDeviceRepository } from './db/deviceRepository';
 import { createEraseRepository } from './db/eraseRepository';
 import { createExportRepository } from './db/exportRepository';
 import { createHealthSyncRepository } from './db/healthSyncRepository';
+import { createHistoryRepository } from './db/historyRepository';
 import { openDatabase } from './db/migrations';
 import { createQueryQueue } from './db/queryQueue';
 import { createRecordingRepository } from './db/recordingRepository';
 import { createRecordsRepository } from './db/recordsRepository';
 import { createSessionRepository } from './db/sessionRepository';
 import { createSettingsRepository } from './db/settingsRepository';
+import { createWorkoutRepository } from './db/workoutRepository';
 import type { DataTopic } from './services/dataChanges';
 import { createDeviceService } from './services/deviceService';
 import { createHealthSyncService } from './services/health/healthSyncService';
+import { createHistoryService } from './services/historyService';
 import { createLaunchService } from './services/launchService';
 import type { PlatformServices } from './services/platformServices';
 import { createRecordsService } from './services/recordsService';
@@ -19,6 +22,7 @@ import { createRideService } from './services/ride/rideService';
 import { createSessionService } from './services/sessionService';
 import { createSettingsService } from './services/settingsService';
 import { createTransferService } from './services/transfer/transferService';
+import { createWorkoutService } from './services/workoutService';
 import { createDialogStore } from './store/dialogStore';
 import { createToastStore } from './store/toastStore';
 import { createEmitter } from './utils/emitter';
@@ -50,6 +54,13 @@ export function createApp(platform: PlatformServices) {
   });
   const sessions = createSessionService({ sessionRepository, dataChanges });
   const records = createRecordsService({ recordsRepository, sessionRepository });
+  const history = createHistoryService({ historyRepository: createHistoryRepository(queue) });
+  const workouts = createWorkoutService({
+    workoutRepository: createWorkoutRepository(queue),
+    dataChanges,
+    clock,
+    createId,
+  });
   const rides = createRideService({
     ...platform,
     recordingRepository: createRecordingRepository(queue),
@@ -101,12 +112,15 @@ export function createApp(platform: PlatformServices) {
     devices,
     sessions,
     records,
+    history,
+    workouts,
     rides,
     healthSync,
     transfer,
     sessionRepository,
     dataChanges,
     clock,
+    appState,
     createId,
     cuePlayer,
     haptics,

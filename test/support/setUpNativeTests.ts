@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { format } from 'node:util';
 
 import 'react-native-css-interop/dist/runtime/components';
+import { warnings as styleWarnings } from 'react-native-css-interop/dist/runtime/native/globals';
 import { injectData } from 'react-native-css-interop/dist/runtime/native/styles';
 
 injectData(JSON.parse(readFileSync(process.env.NATIVE_STYLES_PATH, 'utf8')));
@@ -19,7 +20,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-/** A warning fails its test. That includes NativeWind's, for a class that a phone cannot draw. */
+/** A console warning fails its test. */
 let warnings: string[] = [];
 console.warn = console.error = (...args) => void warnings.push(format(...args));
 
@@ -28,4 +29,12 @@ afterEach(() => {
   warnings = [];
   if (receivedWarnings.length > 0)
     throw new Error(`unexpected console output:\n${receivedWarnings.join('\n\n')}`);
+});
+
+afterEach(() => {
+  const unsupportedClasses = [...styleWarnings].filter(([, classWarnings]) => classWarnings.length > 0);
+  styleWarnings.clear();
+  if (unsupportedClasses.length > 0) {
+    throw new Error(`classes that a phone cannot draw: ${JSON.stringify(unsupportedClasses)}`);
+  }
 });
