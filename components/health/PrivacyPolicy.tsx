@@ -64,7 +64,7 @@ export function PrivacyPolicy() {
         <PolicyRow
           icon={CloudOff}
           title="Backups"
-          text="Your rides are left out of your phone’s automatic backups. Before you change phones, use Back up in Settings."
+          text="Squall’s data is left out of your phone’s automatic backups. Before you change phones, use Back up in Settings."
         />
         <PolicyRow
           icon={Share}
