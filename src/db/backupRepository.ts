@@ -101,11 +101,14 @@ export function createBackupRepository(queue: QueryQueue): BackupRepository {
         }),
 
     restoreBackup: (filePath, options) =>
-      queue.runTask((database) =>
-        withSnapshot(database, filePath, () =>
+      queue.runTask(async (database) => {
+        const result = await withSnapshot(database, filePath, () =>
           runInTransaction(database, (connection) => mergeSnapshot(connection, options)),
-        ),
-      ),
+        );
+        // The log has grown to the size of the backup. The restore stands even if it cannot be shrunk.
+        await database.execute('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
+        return result;
+      }),
 
     getBackupStatus: () =>
       queue.runTask(async (connection) => {

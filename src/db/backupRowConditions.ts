@@ -1,21 +1,17 @@
+import { WORKOUT_LIMITS, ZONE_LIMITS, type Limit } from '@/src/domain/limits';
+import { PRESET_WORKOUTS } from '@/src/domain/presets';
 import { READING_RANGES } from '@/src/domain/readingRanges';
 
-interface Range {
-  min: number;
-  max: number;
-}
-
 /** Epoch milliseconds, up to the year 2200. */
-const TIME: Range = { min: 0, max: Date.UTC(2200, 0) };
+const TIME: Limit = { min: 0, max: Date.UTC(2200, 0) };
 /** Rejects only what no ride can produce: negative, infinite and unsafe numbers. */
-const QUANTITY: Range = { min: 0, max: 1e12 };
-const BOOLEAN: Range = { min: 0, max: 1 };
-const PERCENT: Range = { min: 0, max: 100 };
-const NAME_LENGTH: Range = { min: 1, max: 40 };
-const ID_LENGTH: Range = { min: 1, max: 64 };
+const QUANTITY: Limit = { min: 0, max: 1e12 };
+const BOOLEAN: Limit = { min: 0, max: 1 };
+const PERCENT: Limit = { min: 0, max: 100 };
+const ID_LENGTH: Limit = { min: 1, max: 64 };
 
 /** Null passes: the schema's NOT NULL constraints decide where it is allowed. */
-function requireRange({ min, max }: Range, ...expressions: string[]): string[] {
+function requireRange({ min, max }: Limit, ...expressions: string[]): string[] {
   return expressions.map((expression) => `(${expression} BETWEEN ${min} AND ${max}) IS NOT FALSE`);
 }
 
@@ -25,12 +21,13 @@ function requireRide(expression = 'TRUE'): string {
 }
 
 const STRUCTURE_CONDITIONS = [
-  ...requireRange({ min: 1, max: 50 }, 'rounds'),
-  ...requireRange({ min: 5, max: 3600 }, 'work_sec'),
-  ...requireRange({ min: 0, max: 3600 }, 'rest_sec'),
-  ...requireRange({ min: 0, max: 1800 }, 'warmup_sec', 'cooldown_sec'),
-  ...requireRange({ min: 1, max: 1000 }, 'work_calorie_goal'),
-  ...requireRange(READING_RANGES.watts, 'target_watts'),
+  ...requireRange(WORKOUT_LIMITS.rounds, 'rounds'),
+  ...requireRange(WORKOUT_LIMITS.workSec, 'work_sec'),
+  ...requireRange(WORKOUT_LIMITS.restSec, 'rest_sec'),
+  ...requireRange(WORKOUT_LIMITS.warmupSec, 'warmup_sec'),
+  ...requireRange(WORKOUT_LIMITS.cooldownSec, 'cooldown_sec'),
+  ...requireRange(WORKOUT_LIMITS.workCalorieGoal, 'work_calorie_goal'),
+  ...requireRange(WORKOUT_LIMITS.targetWatts, 'target_watts'),
   ...requireRange(BOOLEAN, 'is_round_duration_fixed'),
 ];
 
@@ -50,17 +47,18 @@ export const ROW_CONDITIONS: Record<string, readonly string[]> = {
     ...requireRange(TIME, 'last_backup_at', 'reminder_dismissed_at'),
   ],
   settings: [
-    ...requireRange({ min: 100, max: 230 }, 'max_hr'),
-    ...requireRange(PERCENT, 'zone1_upper_pct', 'zone4_upper_pct'),
+    ...requireRange(ZONE_LIMITS.maxHr, 'max_hr'),
+    ...requireRange(ZONE_LIMITS.zoneUpperPct, 'zone1_upper_pct', 'zone4_upper_pct'),
     'zone1_upper_pct < zone2_upper_pct AND zone2_upper_pct < zone3_upper_pct AND zone3_upper_pct < zone4_upper_pct',
-    ...requireRange(READING_RANGES.bpm, 'zone2_low_bpm', 'zone2_high_bpm'),
+    ...requireRange(ZONE_LIMITS.zone2Bpm, 'zone2_low_bpm', 'zone2_high_bpm'),
     'ifnull(zone2_low_bpm < zone2_high_bpm, zone2_low_bpm IS zone2_high_bpm)',
     "units IN ('metric', 'imperial')",
     ...requireRange(BOOLEAN, 'is_max_hr_set', 'audio_cues', 'health_sync'),
   ],
   workouts: [
+    ...PRESET_WORKOUTS.map(({ id }) => `id != '${id}'`),
     ...requireRange(ID_LENGTH, 'length(id)'),
-    ...requireRange(NAME_LENGTH, 'length(name)'),
+    ...requireRange(WORKOUT_LIMITS.nameLength, 'length(name)'),
     ...STRUCTURE_CONDITIONS,
     ...requireRange(BOOLEAN, 'audio_cues'),
     ...requireRange(TIME, 'created_at', 'updated_at'),
@@ -71,11 +69,13 @@ export const ROW_CONDITIONS: Record<string, readonly string[]> = {
     "mode IN ('free', 'interval', 'zone2')",
     "(mode = 'interval') = (workout_name IS NOT NULL)",
     "(mode = 'interval') = (rounds + work_sec + rest_sec + warmup_sec + cooldown_sec IS NOT NULL)",
-    ...requireRange(NAME_LENGTH, 'length(workout_name)'),
+    ...requireRange(WORKOUT_LIMITS.nameLength, 'length(workout_name)'),
     ...STRUCTURE_CONDITIONS,
     ...requireRange(TIME, 'started_at', 'ended_at'),
     'ended_at >= started_at',
-    'active_sec = (SELECT count(*) FROM snapshot.samples WHERE session_key = row.key)',
+    `active_sec = (
+      SELECT count(*) FROM snapshot.samples WHERE session_key = row.key AND t_sec >= 0 AND t_sec < row.active_sec
+    )`,
     ...STATISTICS_CONDITIONS,
     ...requireRange(QUANTITY, 'zone1_upper_bpm', 'zone2_upper_bpm', 'zone3_upper_bpm', 'zone4_upper_bpm'),
     ...requireRange(
@@ -94,7 +94,6 @@ export const ROW_CONDITIONS: Record<string, readonly string[]> = {
     "health_sync_state IN ('pending', 'saved', 'failed', 'off')",
   ],
   samples: [
-    requireRide('row.t_sec >= 0 AND row.t_sec < ride.active_sec'),
     ...requireRange(READING_RANGES.watts, 'watts'),
     ...requireRange(READING_RANGES.rpm, 'rpm'),
     ...requireRange(READING_RANGES.bpm, 'hr'),
@@ -115,3 +114,10 @@ export const ROW_CONDITIONS: Record<string, readonly string[]> = {
   ],
   bests: [requireRide(), "kind IN ('power', 'calories', 'time')", ...requireRange(QUANTITY, 'size', 'value')],
 };
+
+/** The SQL conditions that a backup satisfies as a whole. */
+export const FILE_CONDITIONS: readonly string[] = [
+  'EXISTS (SELECT 1 FROM snapshot.backup_status)',
+  // Each ride has all of its samples, so equal totals leave no sample without a ride.
+  '(SELECT count(*) FROM snapshot.samples) = (SELECT total(active_sec) FROM snapshot.sessions)',
+];

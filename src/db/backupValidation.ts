@@ -1,6 +1,6 @@
 import { TransferRefusedError } from '@/src/domain/transfer';
 
-import { ROW_CONDITIONS } from './backupRowConditions';
+import { FILE_CONDITIONS, ROW_CONDITIONS } from './backupRowConditions';
 import type { SchemaName, SqlConnection } from './database';
 import { selectRow } from './selectRow';
 
@@ -26,18 +26,13 @@ async function validateIntegrity(connection: SqlConnection): Promise<void> {
   if (result !== 'ok') throw new TransferRefusedError('corruptFile', `integrity_check returned: ${result}`);
 }
 
-async function validateRows(connection: SqlConnection): Promise<void> {
-  for (const [table, conditions] of Object.entries(ROW_CONDITIONS)) {
-    const isValidSql = conditions.map((condition) => `(${condition})`).join(' AND ');
-    const invalidRows = await connection.selectRows(
-      `SELECT 1 FROM snapshot.${table} AS row WHERE (${isValidSql}) IS NOT TRUE LIMIT 1`,
-    );
-    if (invalidRows.length > 0) {
-      throw new TransferRefusedError('invalidRows', `a row of ${table} violates ROW_CONDITIONS`);
-    }
-  }
-  if ((await connection.selectRows('SELECT 1 FROM snapshot.backup_status')).length === 0) {
-    throw new TransferRefusedError('invalidRows', 'backup_status has no row');
+async function validateConditions(connection: SqlConnection, source: string, conditions: readonly string[]) {
+  const isValidSql = conditions.map((condition) => `(${condition})`).join(' AND ');
+  const invalidRows = await connection.selectRows(
+    `SELECT 1 FROM ${source} WHERE (${isValidSql}) IS NOT TRUE LIMIT 1`,
+  );
+  if (invalidRows.length > 0) {
+    throw new TransferRefusedError('invalidRows', `a row of ${source} does not satisfy ${isValidSql}`);
   }
 }
 
@@ -45,5 +40,8 @@ async function validateRows(connection: SqlConnection): Promise<void> {
 export async function validateSnapshot(connection: SqlConnection): Promise<void> {
   await validateSchema(connection);
   await validateIntegrity(connection);
-  await validateRows(connection);
+  for (const [table, conditions] of Object.entries(ROW_CONDITIONS)) {
+    await validateConditions(connection, `snapshot.${table} AS row`, conditions);
+  }
+  await validateConditions(connection, '(SELECT 1)', FILE_CONDITIONS);
 }

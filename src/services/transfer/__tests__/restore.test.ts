@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+
 import { APPLICATION_ID } from '@/src/db/migrations';
 import { SCHEMA_V1 } from '@/src/db/schemaV1';
 import { DEFAULT_SETTINGS } from '@/src/domain/settings';
@@ -208,6 +210,14 @@ describe('restoreBackup', () => {
     await phone.restore(await oldPhone.createBackup());
 
     expect(phone.fileTransfer.listFileNames()).toEqual([]);
+  });
+
+  it('leaves no second copy of the rides in the write-ahead log', async () => {
+    const diskPhone = await createTransferFixture({ isOnDisk: true });
+
+    await diskPhone.restore(await oldPhone.createBackup());
+
+    expect(statSync(`${diskPhone.database.filePath}-wal`).size).toBe(0);
   });
 
   it('is refused during a ride', async () => {

@@ -3,6 +3,7 @@ import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 
 import { SCHEMA_VERSION } from '@/src/db/migrations';
+import { PRESET_WORKOUTS } from '@/src/domain/presets';
 import { buildStructure } from '@/test/support/buildRecording';
 import { createTransferFixture, disposeTransferFixtures, editBackup } from '@/test/support/transferFixture';
 
@@ -119,6 +120,7 @@ it.each([
   'DELETE FROM sessions',
   'DELETE FROM samples WHERE t_sec = 10',
   'UPDATE samples SET t_sec = 500 WHERE t_sec = 10',
+  'INSERT INTO samples (session_key, t_sec) VALUES (99, 0)',
   'UPDATE samples SET watts = 3001 WHERE t_sec = 10',
   'UPDATE samples SET hr = 0 WHERE t_sec = 10',
   'UPDATE intervals SET duration_sec = 500',
@@ -127,6 +129,7 @@ it.each([
   'UPDATE bests SET session_key = 99',
   'UPDATE workouts SET rounds = 0',
   "UPDATE workouts SET name = ''",
+  `UPDATE workouts SET id = '${PRESET_WORKOUTS[0].id}'`,
   'UPDATE settings SET max_hr = 231',
   'UPDATE settings SET zone2_upper_pct = zone1_upper_pct',
   'UPDATE settings SET zone2_low_bpm = 120',
