@@ -14,7 +14,8 @@ import { LinkStatusLine } from './LinkStatusLine';
 export function BikeCard() {
   const { state, device } = useLinkStatus('bike');
   const rememberedDevices = useRememberedDevices();
-  const isBluetoothOn = useBluetoothState() === 'poweredOn';
+  const bluetoothState = useBluetoothState();
+  const isBluetoothBlocked = bluetoothState !== null && bluetoothState !== 'poweredOn';
   const bike = device ?? findLatestDevice(rememberedDevices, 'bike');
   const isConnected = state === 'connected';
 
@@ -35,7 +36,7 @@ export function BikeCard() {
           />
         }
       />
-      {bike && isBluetoothOn && (
+      {bike && !isBluetoothBlocked && (
         <>
           <Divider />
           <BikeHint bike={bike} />

@@ -1,19 +1,20 @@
 import { View } from 'react-native';
 
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import type { SessionMode } from '@/src/domain/session';
+import type { WorkoutTemplate } from '@/src/domain/workout';
 import { getZone2Range } from '@/src/domain/zones';
+import type { DataQuery } from '@/src/hooks/useDataQuery';
 import { useSettings } from '@/src/hooks/useSettings';
 import { formatBpmRange, MODE_LABELS } from '@/src/utils/labels';
 
-import { RideOption } from './RideOption';
+import { LastWorkoutOption } from './LastWorkoutOption';
+import { RideOption, type RideSelection } from './RideOption';
 
-interface QuickStartProps {
-  selectedMode: SessionMode;
-  onSelect: (mode: SessionMode) => void;
+interface QuickStartProps extends RideSelection {
+  workoutQuery: DataQuery<WorkoutTemplate | null>;
 }
 
-export function QuickStart(selection: QuickStartProps) {
+export function QuickStart({ workoutQuery, ...selection }: QuickStartProps) {
   const zone2Range = getZone2Range(useSettings());
   return (
     <>
@@ -31,6 +32,7 @@ export function QuickStart(selection: QuickStartProps) {
           title={MODE_LABELS.zone2}
           subtitle={`Hold ${formatBpmRange(zone2Range)} bpm`}
         />
+        <LastWorkoutOption {...selection} query={workoutQuery} />
       </View>
     </>
   );

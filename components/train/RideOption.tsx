@@ -9,12 +9,15 @@ import type { SessionMode } from '@/src/domain/session';
 import { useThemeColors } from '@/src/hooks/useTheme';
 import { mergeClasses } from '@/src/utils/mergeClasses';
 
-interface RideOptionProps {
+export interface RideSelection {
+  selectedMode: SessionMode;
+  onSelect: (mode: SessionMode) => void;
+}
+
+interface RideOptionProps extends RideSelection {
   mode: SessionMode;
   title: string;
   subtitle: string;
-  selectedMode: SessionMode;
-  onSelect: (mode: SessionMode) => void;
   children?: ReactNode;
 }
 

@@ -10,6 +10,7 @@ import { useThemeColors } from '@/src/hooks/useTheme';
 import { mergeClasses } from '@/src/utils/mergeClasses';
 
 import { ControlGroup } from './ControlGroup';
+import { SampleHistoryButton } from './SampleHistoryButton';
 import type { SimulatorControl } from './simulatorControls';
 
 interface SimulatorDockProps {
@@ -49,6 +50,7 @@ export function SimulatorDock({ controls, isWide }: SimulatorDockProps) {
         className={mergeClasses(isWide ? 'w-[300px] grow basis-0' : 'h-[210px] grow-0', !isOpen && 'hidden')}
         contentContainerClassName="gap-2.5 px-4 pb-4"
       >
+        <SampleHistoryButton />
         {controls.map((control) => (
           <ControlGroup key={control.title} {...control} />
         ))}
