@@ -1,0 +1,96 @@
+import type { PlanStep } from '@/src/domain/plan';
+import type { RoundResult } from '@/src/domain/race';
+import type { WorkoutStructure } from '@/src/domain/workout';
+import type { RideState } from '@/src/services/ride/rideState';
+import { INTERVAL_FILLS } from '@/src/theme/tokens';
+import { formatCount, formatDuration, formatNumber, formatSpokenDuration } from '@/src/utils/format';
+import { formatScore } from '@/src/utils/formatScore';
+import { getRideTitle, INTERVAL_KIND_LABELS } from '@/src/utils/labels';
+
+import { NEUTRAL_FILL, type BannerContent } from './bannerTypes';
+
+/** `Next: Work 0:20`, `Next: Work 12 cal` or `Next: Finish`. */
+function describeNextStep(step: PlanStep | null, { workCalorieGoal }: WorkoutStructure): string {
+  if (!step) return 'Next: Finish';
+  const hasGoal = step.kind === 'work' && workCalorieGoal !== null;
+  const amount = hasGoal ? `${formatNumber(workCalorieGoal)} cal` : formatDuration(step.durationSec);
+  return `Next: ${INTERVAL_KIND_LABELS[step.kind]} ${amount}`;
+}
+
+function describeRoundResult({ avgWatts, calories }: RoundResult): string {
+  return `${formatNumber(avgWatts)} W · ${formatNumber(calories)} cal`;
+}
+
+/** The figure that is most use to pace against, or the workout's name when there is none yet. */
+function describeWorkDetail(state: RideState): string {
+  const { projectedScore, lastRound, bestScore } = state;
+  if (projectedScore) return `Projected ${formatScore(projectedScore)}`;
+  if (lastRound) return `Last ${describeRoundResult(lastRound)}`;
+  return bestScore ? `Best ${formatScore(bestScore)}` : getRideTitle(state);
+}
+
+function describeCountdown({ stepRemainingSec, caloriesToGo }: RideState) {
+  const timeLeft = formatDuration(stepRemainingSec);
+  const spokenTimeLeft = `${formatSpokenDuration(stepRemainingSec ?? 0)} left`;
+  if (caloriesToGo === null) return { figure: timeLeft, spokenFigure: spokenTimeLeft };
+  return {
+    figure: formatNumber(caloriesToGo),
+    figureUnit: 'cal to go',
+    spokenFigure: `${formatCount(caloriesToGo, 'calorie')} to go`,
+    aside: `${timeLeft} left`,
+  };
+}
+
+function describeStep(state: RideState, step: PlanStep, structure: WorkoutStructure): BannerContent {
+  const title = INTERVAL_KIND_LABELS[step.kind];
+  const nextStepText = describeNextStep(state.nextStep, structure);
+  const common = { fill: INTERVAL_FILLS[step.kind], title, ...describeCountdown(state) };
+  if (step.round === 0) {
+    return { ...common, subtitle: nextStepText, detail: getRideTitle(state), announcement: title };
+  }
+
+  const subtitle = `Round ${step.round} of ${structure.rounds}`;
+  const round = {
+    ...common,
+    subtitle,
+    caloriesAhead: state.caloriesAheadOfBest,
+    announcement: `${title}, ${subtitle}`,
+  };
+  if (step.kind === 'work') return { ...round, detail: describeWorkDetail(state) };
+  return {
+    ...round,
+    detail: state.lastRound ? describeRoundResult(state.lastRound) : '',
+    aside: nextStepText,
+  };
+}
+
+export function describeInterval(
+  state: RideState,
+  step: PlanStep,
+  structure: WorkoutStructure,
+): BannerContent {
+  const { getReadyCount, skipCount } = state;
+  if (getReadyCount !== null) {
+    return {
+      fill: NEUTRAL_FILL,
+      title: 'Get ready',
+      subtitle: describeNextStep(step, structure),
+      figure: String(getReadyCount),
+      spokenFigure: formatSpokenDuration(getReadyCount),
+      detail: getRideTitle(state),
+      announcement: 'Get ready',
+    };
+  }
+
+  const content = describeStep(state, step, structure);
+  if (skipCount === null) return content;
+  return {
+    ...content,
+    subtitle: 'Skipping…',
+    figure: String(skipCount),
+    figureUnit: undefined,
+    spokenFigure: formatSpokenDuration(skipCount),
+    detail: describeNextStep(state.nextStep, structure),
+    aside: undefined,
+  };
+}
