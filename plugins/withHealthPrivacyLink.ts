@@ -23,7 +23,8 @@ function buildKotlinMethods(privacyUrl: string): string {
 /** Health Connect's privacy link starts the main activity with no URL. This makes it a link to /privacy. */
 const withHealthPrivacyLink: ConfigPlugin = (config) =>
   withMainActivity(config, (mod) => {
-    if (typeof mod.scheme !== 'string') throw new Error(`scheme must be one string, received ${mod.scheme}`);
+    if (typeof mod.scheme !== 'string')
+      throw new Error(`scheme must be one string, received ${JSON.stringify(mod.scheme)}`);
 
     const insertions = [
       {

@@ -50,7 +50,7 @@ export function HealthPermissionPanel() {
           size="small"
           label={action.label}
           spokenLabel={`${action.label}, ${storeName}`}
-          onPress={action.kind === 'request' ? requestAccess : openHealthSettings}
+          onPress={action.kind === 'request' ? () => void requestAccess() : openHealthSettings}
         />
       )}
     </View>

@@ -21,7 +21,7 @@ export function HealthSettingsRows() {
         title="Health sync"
         subtitle={isSyncOn ? `Save rides to ${storeName}` : 'Rides stay in Squall'}
         isOn={isSyncOn}
-        onChange={(isOn) => updateSettings({ healthSync: isOn })}
+        onChange={(isOn) => void updateSettings({ healthSync: isOn })}
       />
       {isSyncOn && (
         <View className="gap-2 pb-3">

@@ -32,10 +32,11 @@ export function useHealthPrompt() {
 }
 
 /** The returned function tells the rider when the ride was not saved. */
-export function useRetryHealthSync(sessionId: string): () => Promise<void> {
+export function useRetryHealthSync(sessionId: string): () => void {
   const { healthSync } = useApp();
   const showToast = useShowToast();
-  return async () => {
+
+  async function retrySync() {
     const syncState = await healthSync
       .retry(sessionId)
       .then(() => healthSync.getSyncState(sessionId))
@@ -43,7 +44,9 @@ export function useRetryHealthSync(sessionId: string): () => Promise<void> {
     if (syncState === 'failed' && !healthSync.store.getState().isPromptDue) {
       showToast({ tone: 'danger', message: `Couldn’t save to ${healthSync.storeName}. Try again later.` });
     }
-  };
+  }
+
+  return () => void retrySync();
 }
 
 /** The returned function resolves to null, after telling the rider, when the store does not answer. */

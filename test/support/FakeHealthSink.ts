@@ -21,8 +21,8 @@ export type FakeHealthBehavior = keyof typeof PERMISSIONS_BY_BEHAVIOR;
 
 /** An in-memory health store. The browser preview uses it too, so it imports neither Node nor Jest. */
 export class FakeHealthSink implements HealthSink {
-  storeName = 'Apple Health';
-  settingsDirections = 'In Health, tap your picture, then Apps, then Squall.';
+  readonly storeName = 'Apple Health';
+  readonly settingsDirections = 'In Health, tap your picture, then Apps, then Squall.';
 
   /** What the store holds, by session id. */
   readonly workouts = new Map<string, HealthWorkout>();
