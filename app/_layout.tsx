@@ -6,6 +6,7 @@ import { HealthPermissionPrompt } from '@/components/health/HealthPermissionProm
 import { InterruptedRidePrompt } from '@/components/launch/InterruptedRidePrompt';
 import { LaunchGate } from '@/components/launch/LaunchGate';
 import { SystemTheme } from '@/components/launch/SystemTheme';
+import { RideNavigator } from '@/components/live/RideNavigator';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 
@@ -36,6 +37,7 @@ export default function RootLayout() {
             <InterruptedRidePrompt />
             <HealthPermissionPrompt />
           </DialogHost>
+          <RideNavigator />
           <ToastHost />
         </LaunchGate>
       </SystemTheme>

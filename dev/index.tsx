@@ -20,6 +20,7 @@ import { FakeHealthSink } from '@/test/support/FakeHealthSink';
 
 import { createSimulatedDevices } from './bluetooth/simulatedDevices';
 import { createBrowserStorage } from './browser/browserStorage';
+import { loadSampleHistory } from './sampleHistory';
 import { Simulator } from './simulator/Simulator';
 
 const devices = createSimulatedDevices(systemClock);
@@ -49,7 +50,9 @@ const app = createApp(platform);
 void app.launch.start();
 
 // Browser tests and the browser's console drive the stand-ins through this global.
-Object.assign(globalThis, { squall: { app, platform, devices, healthSink } });
+Object.assign(globalThis, {
+  squall: { app, platform, devices, healthSink, loadSampleHistory: () => loadSampleHistory(app) },
+});
 
 function DevRoot() {
   return (

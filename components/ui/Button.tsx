@@ -33,6 +33,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** For a button in a frame that cannot grow with the system text size. */
+  hasFixedTextSize?: boolean;
   /** For screen readers, when `label` alone is ambiguous. */
   spokenLabel?: string;
   /** Positions the button in its parent. */
@@ -48,6 +50,7 @@ export function Button({
   isIconFilled = false,
   isDisabled = false,
   isBusy = false,
+  hasFixedTextSize = false,
   spokenLabel = label,
   className,
 }: ButtonProps) {
@@ -74,6 +77,7 @@ export function Button({
       )}
       <Text
         variant="heading"
+        allowFontScaling={!hasFixedTextSize}
         maxFontSizeMultiplier={1.4}
         className={mergeClasses('shrink text-center', labelClass)}
         style={{ color }}
