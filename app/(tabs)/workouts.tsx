@@ -1,0 +1,1 @@
+export { WorkoutLibrary as default } from '@/components/workouts/WorkoutLibrary';

@@ -1,0 +1,1 @@
+export { Zone2Editor as default } from '@/components/settings/Zone2Editor';

@@ -1,0 +1,1 @@
+export { ZoneEditor as default } from '@/components/settings/ZoneEditor';

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { PressableCard } from '@/components/ui/Card';
+import { NumberText } from '@/components/ui/NumberText';
+import { Text } from '@/components/ui/Text';
+import { getPlanDurationSec } from '@/src/domain/plan';
+import type { WorkoutTemplate } from '@/src/domain/workout';
+import { describeWorkout, isDurationVariable } from '@/src/utils/describeWorkout';
+import { formatNumber } from '@/src/utils/format';
+
+import { formatSpokenTotal } from './workoutLabels';
+import { WorkoutProfile } from './WorkoutProfile';
+
+function formatTotalParts(durationSec: number) {
+  return durationSec < 120
+    ? { value: formatNumber(durationSec), unit: 's' }
+    : { value: formatNumber(durationSec / 60), unit: 'min' };
+}
+
+export function WorkoutCard({ workout }: { workout: WorkoutTemplate }) {
+  const description = describeWorkout(workout);
+  return (
+    <PressableCard
+      aria-label={`${workout.name}, ${description}, ${formatSpokenTotal(workout)}`}
+      className="gap-2.5"
+      onPress={() => router.navigate(`/workout/${workout.id}`)}
+    >
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="heading">{workout.name}</Text>
+          <Text variant="caption">{description}</Text>
+        </View>
+        <View className="flex-row items-baseline gap-1">
+          {isDurationVariable(workout) && (
+            <Text variant="caption" className="font-bold text-[12px]">
+              up to
+            </Text>
+          )}
+          <NumberText {...formatTotalParts(getPlanDurationSec(workout))} size={26} />
+        </View>
+      </View>
+      <WorkoutProfile structure={workout} />
+    </PressableCard>
+  );
+}
