@@ -1,0 +1,5 @@
+import { HistoryTab } from '@/components/history/HistoryTab';
+
+export default function HistoryScreen() {
+  return <HistoryTab />;
+}
