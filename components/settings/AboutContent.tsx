@@ -18,7 +18,7 @@ const CREDITS = [
     title: 'Barlow Semi Condensed',
     subtitle: '© 2017 The Barlow Project Authors. SIL Open Font License 1.1',
   },
-  { icon: Shapes, title: 'Lucide icons', subtitle: '© Lucide Contributors. ISC License' },
+  { icon: Shapes, title: 'Lucide icons', subtitle: '© Lucide Icons and Contributors. ISC License' },
 ];
 
 export function AboutContent() {
