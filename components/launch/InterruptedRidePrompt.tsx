@@ -19,9 +19,8 @@ function showOffer(ride: InterruptedRide, actions: PromptActions): void {
   const continueAction: DialogAction = {
     label: 'Continue ride',
     variant: 'primary',
-    onPress() {
-      if (actions.continueRide()) router.navigate('/live');
-    },
+    // `RideNavigator` opens the live screen.
+    onPress: actions.continueRide,
   };
   actions.showDialog({
     icon: RotateCcw,

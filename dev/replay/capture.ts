@@ -1,4 +1,8 @@
+import { inspect } from 'node:util';
+
 import { z } from 'zod';
+
+import { WORKOUT_LIMITS, type Limit } from '@/src/domain/limits';
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -28,13 +32,15 @@ const eventSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
+const buildIntegerSchema = ({ min, max }: Limit) => z.int().min(min).max(max);
+
 const templateSchema = z.object({
-  rounds: z.int().min(1).max(50),
-  workSec: z.int().min(5).max(3600),
-  restSec: z.int().min(0).max(3600),
-  warmupSec: z.int().min(0).max(1800),
-  cooldownSec: z.int().min(0).max(1800),
-  workCalorieGoal: z.int().min(1).max(1000).nullable().default(null),
+  rounds: buildIntegerSchema(WORKOUT_LIMITS.rounds),
+  workSec: buildIntegerSchema(WORKOUT_LIMITS.workSec),
+  restSec: buildIntegerSchema(WORKOUT_LIMITS.restSec),
+  warmupSec: buildIntegerSchema(WORKOUT_LIMITS.warmupSec),
+  cooldownSec: buildIntegerSchema(WORKOUT_LIMITS.cooldownSec),
+  workCalorieGoal: buildIntegerSchema(WORKOUT_LIMITS.workCalorieGoal).nullable().default(null),
   isRoundDurationFixed: z.boolean().default(false),
 });
 
@@ -48,11 +54,19 @@ const captureSchema = z.discriminatedUnion('mode', [
 export type Capture = z.infer<typeof captureSchema>;
 export type CaptureEvent = Capture['events'][number];
 
-/** Throws an error that names the first invalid field. */
+function describeValue(json: unknown, path: readonly PropertyKey[]): string {
+  const value = path.reduce((parent, key) => Reflect.get(Object(parent), key), json);
+  return inspect(value, { depth: -1, maxStringLength: 60 });
+}
+
+/** Throws an error that names the first invalid field and its value. */
 export function parseCapture(text: string): Capture {
-  const result = captureSchema.safeParse(JSON.parse(text));
+  const json: unknown = JSON.parse(text);
+  const result = captureSchema.safeParse(json);
   if (result.success) return result.data;
 
-  const [issue] = result.error.issues;
-  throw new Error(`${z.core.toDotPath(issue?.path ?? []) || 'top level'}: ${issue?.message}`);
+  const { path = [], message } = result.error.issues[0] ?? {};
+  throw new Error(
+    `${z.core.toDotPath(path) || 'top level'}: ${message} (value: ${describeValue(json, path)})`,
+  );
 }

@@ -76,7 +76,9 @@ export async function replayCapture(capture: Capture) {
   const clock = new VirtualClock();
   const devices = createScriptedDevices(clock);
   const platform = createHeadlessPlatform({ clock, bleTransport: devices.bleTransport });
-  const app = createApp(platform);
+  let idCount = 0;
+  // Sequential ids make two runs of one capture print the same line.
+  const app = createApp({ ...platform, createId: () => `id-${(idCount += 1)}` });
   const cues: RideCue[] = [];
   app.rides.subscribeToCues((cue) => {
     if (cue.activeTimeSec >= 0) cues.push(cue);

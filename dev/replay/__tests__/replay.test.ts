@@ -54,6 +54,10 @@ describe('replayCapture', () => {
 });
 
 describe('parseCapture', () => {
+  it('names the invalid value', () => {
+    expect(() => parseCapture('{ "mode": "Free", "events": [] }')).toThrow("(value: 'Free')");
+  });
+
   it.each([
     ['top level', []],
     ['mode', { mode: 'race', events: [] }],

@@ -7,22 +7,18 @@ interface Run {
   startActiveMs: number;
 }
 
-function getRunActiveMs(run: Run, atMs: number): number {
-  return run.startActiveMs + Math.max(0, Math.min(atMs, run.endMs) - run.startMs);
-}
-
 /** Converts between clock time and a ride's active time, and records its pauses. */
 export class ActiveTimeline {
   private readonly runs: Run[];
   private currentRun: Run;
 
-  /** Active time is `startActiveMs` until `startMs`, which can lie in the future. */
+  /** Active time is `initialActiveMs` until `startMs`, which can lie in the future. */
   constructor(
     startMs: number,
-    startActiveMs: number,
+    private readonly initialActiveMs: number,
     private pauses: readonly Pause[],
   ) {
-    this.currentRun = { startMs, endMs: Infinity, startActiveMs };
+    this.currentRun = { startMs, endMs: Infinity, startActiveMs: initialActiveMs };
     this.runs = [this.currentRun];
   }
 
@@ -42,8 +38,8 @@ export class ActiveTimeline {
   }
 
   getActiveMs(atMs: number): number {
-    const run = this.runs.findLast(({ startMs }, index) => startMs <= atMs || index === 0);
-    return getRunActiveMs(run ?? this.currentRun, atMs);
+    const run = this.runs.findLast(({ startMs }) => startMs <= atMs);
+    return run ? run.startActiveMs + Math.min(atMs, run.endMs) - run.startMs : this.initialActiveMs;
   }
 
   /** The clock time at which active time reaches `activeMs`. Infinity during a pause. */

@@ -7,6 +7,7 @@ import type { IntervalEndReason, Sample, SessionSetup } from '@/src/domain/sessi
 import { ActiveTimeline } from './ActiveTimeline';
 import { CueQueue } from './CueQueue';
 import { IntervalSequencer } from './IntervalSequencer';
+import { PowerTracker } from './PowerTracker';
 import type { RideStatus } from './rideState';
 import { RideTotals } from './RideTotals';
 import type { BikeUpdate, SensorReadings } from './SensorReadings';
@@ -29,6 +30,7 @@ export class SessionRecorder {
   readonly totals: RideTotals;
   readonly sequencer: IntervalSequencer;
   readonly zone2: Zone2Tracker | null;
+  readonly power: PowerTracker;
   readonly pace = new PaceWindow();
   readonly cues = new CueQueue();
   samples: Sample[];
@@ -58,6 +60,7 @@ export class SessionRecorder {
     this.timeline = new ActiveTimeline(nowMs + getReadySec * 1000, samples.length * 1000, checkpoint.pauses);
     this.totals = new RideTotals(this.timeline, checkpoint.totals);
     this.sequencer = new IntervalSequencer(setup.structure, checkpoint);
+    this.power = new PowerTracker(samples);
     this.zone2 = setup.mode === 'zone2' ? new Zone2Tracker(setup.zone2Range, samples) : null;
     if (getReadySec > 0) this.status = 'getReady';
     if (opening === 'paused') this.pause();
@@ -170,6 +173,7 @@ export class SessionRecorder {
     }
     this.samples.push(sample);
     this.totals.markSample();
+    this.power.addSample(sample);
     this.pace.addSpeed(speedKmh);
 
     const zoneCue = this.zone2?.addSample(sample);

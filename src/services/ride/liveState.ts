@@ -23,11 +23,12 @@ function getReadingState({ setup, sequencer, pace }: SessionRecorder, { watts, r
   } satisfies Partial<RideState>;
 }
 
-/** Empty with no step, so that a workout keeps its last step on screen while it is saved. */
 function getStepState(recorder: SessionRecorder): Partial<RideState> {
   const { sequencer, totals, samples } = recorder;
   const { step, nextStep, lastRound } = sequencer;
-  if (!step) return {};
+  if (!recorder.setup.structure) return {};
+  // A completed workout keeps its last step on screen while it is saved.
+  if (!step) return { lastRound, stepRemainingSec: 0, stepProgress: 1 };
 
   const stepCalories = totals.getStepCalories();
   const calorieGoal = sequencer.getCalorieGoal();
@@ -80,6 +81,8 @@ export function getLiveState(
     getReadyCount: status === 'getReady' ? -activeSec : null,
     calories: totals.getCalories(),
     distanceM: totals.getDistanceM(),
+    avgWatts: recorder.power.getAvgWatts(),
+    maxWatts: recorder.power.maxWatts,
     elapsedSec: samples.length,
     graphSamples: hasNewSample ? samples.slice(-GRAPH_WINDOW_SEC) : previous.graphSamples,
     skipCount: recorder.pendingSkip?.count ?? null,

@@ -48,6 +48,9 @@ export interface RideState {
   calories: number;
   distanceM: number;
   paceSecPerKm: number | null;
+  /** Over the samples that have watts. Rounded. */
+  avgWatts: number | null;
+  maxWatts: number | null;
   /** Active time. */
   elapsedSec: number;
   /** The last `GRAPH_WINDOW_SEC` samples, oldest first. */
@@ -176,6 +179,8 @@ export const IDLE_RIDE_STATE: RideState = {
   calories: 0,
   distanceM: 0,
   paceSecPerKm: null,
+  avgWatts: null,
+  maxWatts: null,
   elapsedSec: 0,
   graphSamples: [],
   step: null,

@@ -11,7 +11,7 @@ function describeIntervals({ intervals }: { intervals: readonly { kind: string; 
 }
 
 describe('the plan', () => {
-  it('counts Get ready down from 5 and shows the first step', async () => {
+  it('counts Get ready down from 5', async () => {
     const rig = await launchRideRig();
     rig.rides.startRide({ mode: 'interval', workout: buildWorkout() });
     const counts = [];

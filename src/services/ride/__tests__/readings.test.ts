@@ -130,6 +130,17 @@ describe('live readings', () => {
     expect(rig.getState().watts).toBeNull();
   });
 
+  it('averages power over the samples that have it, 0 W included', async () => {
+    const rig = await startFreeRide();
+    await rig.pedal(2, { watts: 301 });
+    await rig.pedal(1, STOPPED);
+
+    rig.bike.setAvailable(false);
+    await rig.pedal(5);
+
+    expect(rig.getState()).toMatchObject({ avgWatts: 201, maxWatts: 301 });
+  });
+
   it('takes pace from the speed field', async () => {
     const rig = await startFreeRide();
 

@@ -125,6 +125,7 @@ describe('Continue ride', () => {
       lastRound: { round: 1, calories: 20 },
       calories: 36,
       distanceM: 360,
+      avgWatts: 200,
       elapsedSec: 36,
     });
   });
