@@ -1,8 +1,11 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import { MISSING_VALUE } from '@/src/utils/format';
 import { mergeClasses } from '@/src/utils/mergeClasses';
 
 const LINE_HEIGHT_RATIO = 1.2;
+/** Without spacing, the two hyphens of a missing value touch and read as one dash. */
+const MISSING_VALUE_SPACING_RATIO = 0.08;
 
 interface NumberTextProps extends Omit<TextProps, 'children'> {
   value: string;
@@ -30,6 +33,7 @@ export function NumberText({
       className={mergeClasses('font-number text-foreground', className)}
       style={[
         { fontSize: size, lineHeight: Math.round(size * LINE_HEIGHT_RATIO), fontVariant: ['tabular-nums'] },
+        value === MISSING_VALUE && { letterSpacing: size * MISSING_VALUE_SPACING_RATIO },
         style,
       ]}
       {...props}
