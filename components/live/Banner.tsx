@@ -19,15 +19,13 @@ const COLUMN_GAP = 12;
 const FIGURE_UNIT_SIZE = 14;
 const FILL_PARENT = { flex: 1, paddingHorizontal: PADDING_HORIZONTAL };
 
-/** Widths are shares of the banner's content width, and font sizes are shares of its height. */
-const PORTRAIT_RATIOS = { headingWidth: 0.48, titleSize: 0.26, figureSize: 0.62, detailSize: 0.118 };
-const LANDSCAPE_RATIOS = {
-  headingWidth: 0.24,
-  figureWidth: 0.22,
-  titleSize: 0.44,
-  figureSize: 0.9,
-  detailSize: 0.21,
-};
+/** Font sizes, as shares of the banner's height. */
+const PORTRAIT_SIZES = { title: 0.27, figure: 0.62 };
+const LANDSCAPE_SIZES = { title: 0.44, figure: 0.9 };
+
+/** Shares of the banner's content width. A heading with an icon is the main message, so it gets more. */
+const PORTRAIT_HEADING_WIDTHS = { plain: 0.49, withIcon: 0.56 };
+const LANDSCAPE_WIDTHS = { heading: 0.24, figure: 0.21 };
 
 interface BannerBodyProps extends Size {
   content: BannerContent;
@@ -57,15 +55,28 @@ function BannerFigure({
 }
 
 function PortraitBody({ content, width, height }: BannerBodyProps) {
-  const { headingWidth, titleSize, figureSize, detailSize } = PORTRAIT_RATIOS;
+  const headingWidth = width * PORTRAIT_HEADING_WIDTHS[content.icon ? 'withIcon' : 'plain'];
   return (
-    <View className="flex-1 pb-3 pt-2">
-      <View className="flex-1 flex-row items-center">
-        <BannerHeading content={content} maxWidth={width * headingWidth} maxSize={height * titleSize} />
-        <BannerFigure content={content} maxWidth={width * (1 - headingWidth)} maxSize={height * figureSize} />
+    <View className="flex-1 pb-3 pt-1.5">
+      <View className="flex-1 justify-center">
+        <View className="flex-row items-end">
+          {/* The margin puts the subtitle's baseline on the figure's. */}
+          <View className="-mb-1">
+            <BannerHeading
+              content={content}
+              maxWidth={headingWidth}
+              maxSize={height * PORTRAIT_SIZES.title}
+            />
+          </View>
+          <BannerFigure
+            content={content}
+            maxWidth={width - headingWidth}
+            maxSize={height * PORTRAIT_SIZES.figure}
+          />
+        </View>
       </View>
       <View className="gap-1.5">
-        <BannerDetailLine content={content} maxWidth={width} maxSize={height * detailSize} />
+        <BannerDetailLine content={content} maxWidth={width} />
         <BannerTrack fill={content.fill} />
       </View>
     </View>
@@ -73,16 +84,17 @@ function PortraitBody({ content, width, height }: BannerBodyProps) {
 }
 
 function LandscapeBody({ content, width, height }: BannerBodyProps) {
-  const { headingWidth, figureWidth, titleSize, figureSize, detailSize } = LANDSCAPE_RATIOS;
-  const middleWidth = width * (1 - headingWidth - figureWidth) - COLUMN_GAP;
+  const headingWidth = width * LANDSCAPE_WIDTHS.heading;
+  const figureWidth = width * LANDSCAPE_WIDTHS.figure;
+  const middleWidth = width - headingWidth - figureWidth - COLUMN_GAP;
   return (
-    <View className="flex-1 flex-row items-center justify-between">
-      <BannerHeading content={content} maxWidth={width * headingWidth} maxSize={height * titleSize} />
-      <View className="gap-2 pb-1" style={{ width: middleWidth }}>
-        <BannerDetailLine content={content} maxWidth={middleWidth} maxSize={height * detailSize} />
+    <View className="flex-1 flex-row items-center">
+      <BannerHeading content={content} maxWidth={headingWidth} maxSize={height * LANDSCAPE_SIZES.title} />
+      <View className="gap-2 pb-1" style={{ width: middleWidth, marginRight: COLUMN_GAP }}>
+        <BannerDetailLine content={content} maxWidth={middleWidth} />
         <BannerTrack fill={content.fill} />
       </View>
-      <BannerFigure content={content} maxWidth={width * figureWidth} maxSize={height * figureSize} />
+      <BannerFigure content={content} maxWidth={figureWidth} maxSize={height * LANDSCAPE_SIZES.figure} />
     </View>
   );
 }

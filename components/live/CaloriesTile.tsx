@@ -13,17 +13,17 @@ const SIDE_FIGURE_RATIO = 0.72;
 const MAX_SIDE_WIDTH_RATIO = 0.42;
 const FIGURE_GAP = 10;
 
-/** During work a second figure counts the interval. In a one-round test that count is the main figure. */
-function selectCalories({ calories, stepCalories, step, status, structure }: RideState) {
+/** A second figure counts the round, and holds through its rest. In a one-round test that count is the main figure. */
+function selectCalories({ calories, stepCalories, lastRound, step, status, structure }: RideState) {
   const total = formatNumber(calories);
-  if (step?.kind !== 'work' || status === 'getReady') {
+  if (!step?.round || status === 'getReady') {
     return { label: 'Calories', value: total, spokenLabel: `Calories, ${total}` };
   }
-  const interval = formatNumber(stepCalories);
-  const spokenLabel = `Calories, ${total}, ${interval} this round`;
+  const round = formatNumber(step.kind === 'work' ? stepCalories : (lastRound?.calories ?? 0));
+  const spokenLabel = `Calories, ${total}, ${round} this round`;
   return structure?.rounds === 1
-    ? { label: 'Work cal', value: interval, sideLabel: 'Total', sideValue: total, spokenLabel }
-    : { label: 'Calories', value: total, sideLabel: 'Round', sideValue: interval, spokenLabel };
+    ? { label: 'Work cal', value: round, sideLabel: 'Total', sideValue: total, spokenLabel }
+    : { label: 'Calories', value: total, sideLabel: 'Round', sideValue: `+${round}`, spokenLabel };
 }
 
 export function CaloriesTile({ frame }: { frame: TileFrame }) {

@@ -13,8 +13,8 @@ import { openScan } from './openScan';
 import { describeReading } from './spokenLabels';
 import { fitTextSize } from './textFit';
 import { getContentWidth, Tile, TileLine } from './Tile';
-import { MIN_LONG_NOTE_WIDTH } from './TileNote';
 
+const MIN_FULL_ZONE_LABEL_WIDTH = 104;
 const NO_SOURCE_TEXTS = { title: 'No HR source', action: 'Tap to connect' };
 const GAP_TEXTS = { title: 'No signal', action: 'Tap to scan' };
 
@@ -62,7 +62,7 @@ export function HeartRateTile({ frame }: { frame: TileFrame }) {
       <TileLine>
         <HeartRateLabel color={ON_FILL_COLOR} />
         <LiveText variant="label" className="text-on-fill">
-          {contentWidth < MIN_LONG_NOTE_WIDTH ? `Z${hrZone}` : `Zone ${hrZone}`}
+          {contentWidth < MIN_FULL_ZONE_LABEL_WIDTH ? `Z${hrZone}` : `Zone ${hrZone}`}
         </LiveText>
       </TileLine>
       <Figure

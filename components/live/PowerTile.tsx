@@ -13,29 +13,27 @@ import { LiveText } from './LiveText';
 import { openScan } from './openScan';
 import { describeReading, joinSpokenParts } from './spokenLabels';
 import { getContentWidth, Tile, TileLine } from './Tile';
-import { MIN_LONG_NOTE_WIDTH, TileNote } from './TileNote';
+import { TileNote, type Note } from './TileNote';
 
 const TARGET_NOTES = {
-  below: { text: 'Below', shortText: 'Below', spokenText: 'below target', tone: 'warning', icon: ArrowDown },
+  below: { text: 'Below', spokenText: 'below target', tone: 'warning', icon: ArrowDown },
   in: { text: 'On target', shortText: 'On', spokenText: 'on target', tone: 'success', icon: Check },
-  above: { text: 'Above', shortText: 'Above', spokenText: 'above target', tone: 'info', icon: ArrowUp },
+  above: { text: 'Above', spokenText: 'above target', tone: 'info', icon: ArrowUp },
 } as const;
 
-const CHANGE_BIKE_NOTE = {
+const CHANGE_BIKE_NOTE: Note = {
   text: 'Change bike',
   shortText: 'Change',
   spokenText: 'change bike',
   tone: 'primary',
-} as const;
+};
 
-function buildLastRoundNote(avgWatts: number) {
-  const text = `Last ${formatNumber(avgWatts)}`;
-  return {
-    text,
-    shortText: text,
-    spokenText: `last round ${formatNumber(avgWatts)} watts`,
-    tone: 'muted',
-  } as const;
+/** The label and the gap after it. */
+const LABEL_WIDTH = 48;
+
+function buildLastRoundNote(avgWatts: number): Note {
+  const watts = formatNumber(avgWatts);
+  return { text: `Last ${watts}`, spokenText: `last round ${watts} watts`, tone: 'muted' };
 }
 
 function selectPower({ watts, targetPosition, lastRound, step, status }: RideState) {
@@ -48,7 +46,11 @@ function selectPower({ watts, targetPosition, lastRound, step, status }: RideSta
   };
 }
 
-function getNote({ canChangeBike, targetPosition, lastRoundWatts }: ReturnType<typeof selectPower>) {
+function getNote({
+  canChangeBike,
+  targetPosition,
+  lastRoundWatts,
+}: ReturnType<typeof selectPower>): Note | null {
   if (canChangeBike) return CHANGE_BIKE_NOTE;
   if (targetPosition) return TARGET_NOTES[targetPosition];
   return lastRoundWatts === null ? null : buildLastRoundNote(lastRoundWatts);
@@ -74,9 +76,7 @@ export function PowerTile({ frame }: { frame: TileFrame }) {
     >
       <TileLine>
         <LiveText variant="label">Watts</LiveText>
-        {note && (
-          <TileNote {...note} text={contentWidth < MIN_LONG_NOTE_WIDTH ? note.shortText : note.text} />
-        )}
+        {note && <TileNote note={note} maxWidth={contentWidth - LABEL_WIDTH} />}
       </TileLine>
       <Figure value={formatNumber(power.watts)} maxSize={frame.figureSize} maxWidth={contentWidth} />
     </Tile>

@@ -14,7 +14,7 @@ const WINDOW_NOTE = 'Last 5 min';
 
 function GraphCard({ title, note, children }: { title: string; note: string; children: ReactNode }) {
   return (
-    <Card className="flex-1 px-[11px] py-2">
+    <Card className="flex-1 gap-0.5 px-[11px] py-2">
       <View className="flex-row items-center justify-between gap-2">
         <LiveText variant="label">{title}</LiveText>
         <LiveText size={11} className="shrink font-bold text-muted">
@@ -44,7 +44,7 @@ function WindowChart({ metric, targetWatts }: { metric: SampleMetric; targetWatt
 export function HeartRateGraph() {
   const hasHrSource = useRideState((state) => state.hasHrSource);
   return (
-    <GraphCard title="Heart rate" note={`bpm · ${WINDOW_NOTE}`}>
+    <GraphCard title="Heart rate, bpm" note={WINDOW_NOTE}>
       {hasHrSource ? (
         <WindowChart metric="hr" />
       ) : (
@@ -62,10 +62,10 @@ export function PowerGraph() {
   const targetWatts = useRideState((state) => state.structure?.targetWatts ?? null);
   const note =
     targetWatts === null
-      ? `W · ${WINDOW_NOTE}`
+      ? WINDOW_NOTE
       : `Target ${formatNumber(targetWatts)} W · ${formatNumber(getEchoRpm(targetWatts))} rpm`;
   return (
-    <GraphCard title="Power" note={note}>
+    <GraphCard title="Power, W" note={note}>
       <WindowChart metric="watts" targetWatts={targetWatts} />
     </GraphCard>
   );

@@ -1,7 +1,6 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
-import Pause from 'lucide-react-native/icons/pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import type { RideState } from '@/src/services/ride/rideState';
@@ -30,12 +29,12 @@ function describeElapsedTime(elapsedSec: number) {
 }
 
 function describeFreeRide({ elapsedSec, calories, maxWatts }: RideState): BannerContent {
-  const caloriesToGo = CALORIE_MILESTONE - (calories % CALORIE_MILESTONE);
+  const nextMilestone = (Math.floor(calories / CALORIE_MILESTONE) + 1) * CALORIE_MILESTONE;
   return {
     fill: INTERVAL_FILLS.work,
     title: MODE_LABELS.free,
     subtitle: maxWatts ? `Peak ${formatNumber(maxWatts)} W` : 'Start pedalling',
-    detail: `${caloriesToGo} cal to ${formatNumber(calories + caloriesToGo)}`,
+    detail: `Heading for ${formatNumber(nextMilestone)} cal`,
     announcement: MODE_LABELS.free,
     ...describeElapsedTime(elapsedSec),
   };
@@ -75,7 +74,7 @@ function describeMode(state: RideState): BannerContent {
 
 function describePause(state: RideState): BannerContent {
   const content = describeMode(state);
-  const paused = { ...content, fill: NEUTRAL_FILL, icon: Pause, title: 'Paused', announcement: 'Paused' };
+  const paused = { ...content, fill: NEUTRAL_FILL, icon: undefined, title: 'Paused', announcement: 'Paused' };
   if (state.status === 'autoPaused') {
     return { ...paused, subtitle: 'Pedal to resume', announcement: 'Paused. Pedal to resume' };
   }

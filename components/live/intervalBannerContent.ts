@@ -21,11 +21,13 @@ function describeRoundResult({ avgWatts, calories }: RoundResult): string {
   return `${formatNumber(avgWatts)} W · ${formatNumber(calories)} cal`;
 }
 
-/** The figure that is most use to pace against, or the workout's name when there is none yet. */
-function describeWorkDetail(state: RideState): string {
+/** The most useful figure to pace against, or the workout's name when there is none yet. */
+function describeWorkDetail(state: RideState, { targetWatts, workCalorieGoal }: WorkoutStructure): string {
   const { projectedScore, lastRound, bestScore } = state;
   if (projectedScore) return `Projected ${formatScore(projectedScore)}`;
-  if (lastRound) return `Last ${describeRoundResult(lastRound)}`;
+  // With a target, the power tile has no room for the last round.
+  if (lastRound && targetWatts !== null) return `Last ${describeRoundResult(lastRound)}`;
+  if (workCalorieGoal !== null) return `Goal ${formatNumber(workCalorieGoal)} cal`;
   return bestScore ? `Best ${formatScore(bestScore)}` : getRideTitle(state);
 }
 
@@ -56,7 +58,7 @@ function describeStep(state: RideState, step: PlanStep, structure: WorkoutStruct
     caloriesAhead: state.caloriesAheadOfBest,
     announcement: `${title}, ${subtitle}`,
   };
-  if (step.kind === 'work') return { ...round, detail: describeWorkDetail(state) };
+  if (step.kind === 'work') return { ...round, detail: describeWorkDetail(state, structure) };
   return {
     ...round,
     detail: state.lastRound ? describeRoundResult(state.lastRound) : '',

@@ -55,17 +55,17 @@ const REGULAR: LayoutTemplate = {
   referenceHeight: 770, gap: 8, paddingHorizontal: 16, bannerHeight: 140, controlsHeight: 58,
   rows: [
     { height: 114, figureRatio: 0.68, tiles: [['power', 1], ['heartRate', 1]] },
-    { height: 78, figureRatio: 0.53, tiles: [['cadence', 0.7], ['calories', 1.3], ['elapsed', 1]] },
+    { height: 76, figureRatio: 0.5, tiles: [['cadence', 0.7], ['calories', 1.25], ['elapsed', 1.05]] },
     { height: 64, figureRatio: 0.46, tiles: [['distance', 1], ['pace', 1]] },
   ],
 };
 
 // prettier-ignore
 const COMPACT: LayoutTemplate = {
-  referenceHeight: 630, gap: 6, paddingHorizontal: 12, bannerHeight: 112, controlsHeight: 52,
+  referenceHeight: 630, gap: 6, paddingHorizontal: 12, bannerHeight: 116, controlsHeight: 52,
   rows: [
     { height: 94, figureRatio: 0.68, tiles: [['power', 1], ['heartRate', 1]] },
-    { height: 64, figureRatio: 0.53, tiles: [['cadence', 0.7], ['calories', 1.3], ['elapsed', 1]] },
+    { height: 64, figureRatio: 0.53, tiles: [['cadence', 0.7], ['calories', 1.25], ['elapsed', 1.05]] },
     { height: 38, figureRatio: 0.62, isInline: true, tiles: [['distance', 1], ['pace', 1]] },
   ],
 };

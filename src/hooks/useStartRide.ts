@@ -1,17 +1,8 @@
-import { router } from 'expo-router';
-import { useCallback } from 'react';
-
 import type { RideRequest } from '@/src/services/ride/rideState';
 
 import { useApp } from './useApp';
 
-/** The returned function starts a ride and opens the live screen. It does nothing while a ride is in progress. */
+/** The returned function starts a ride unless one is in progress. `RideNavigator` then opens the live screen. */
 export function useStartRide(): (request: RideRequest) => void {
-  const { rides } = useApp();
-  return useCallback(
-    (request) => {
-      if (rides.startRide(request)) router.navigate('/live');
-    },
-    [rides],
-  );
+  return useApp().rides.startRide;
 }
