@@ -40,7 +40,9 @@ export function NumberText({
     >
       {value}
       {unit ? (
-        <NativeText className={mergeClasses('font-bold text-[12px] text-muted', unitClassName)}>
+        <NativeText
+          className={mergeClasses('font-bold text-[12px] text-muted web:leading-none', unitClassName)}
+        >
           {' '}
           {unit}
         </NativeText>
