@@ -56,13 +56,12 @@ module.exports = defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
         },
       ],
