@@ -1,13 +1,13 @@
-import { G, Line, Path, Text } from 'react-native-svg';
+import { G, Line, Text } from 'react-native-svg';
 
 import { useThemeColors } from '@/src/hooks/useTheme';
 import { FONT_FAMILIES } from '@/src/theme/tokens';
 
+import { ChartBands } from './ChartBands';
 import { selectSpacedTicks } from './chartGeometry';
 import { AXIS_CHARACTER_WIDTH, AXIS_FONT_SIZE, type ChartLayout } from './chartLayout';
-import type { ChartAxis, ChartBand } from './chartTypes';
+import type { ChartAxis } from './chartTypes';
 
-const BAND_OPACITY = 0.17;
 const LABEL_BASELINE_OFFSET = 4;
 
 interface ChartAxesProps {
@@ -16,22 +16,8 @@ interface ChartAxesProps {
   yAxis: ChartAxis;
 }
 
-/** One path per colour, so that a ride with 102 intervals draws four elements. */
-function buildBandPaths({ layout, xAxis, yAxis }: ChartAxesProps): [color: string, path: string][] {
-  const { left, right, top, bottom, scaleX, scaleY } = layout;
-  const pathsByColor = new Map<string, string>();
-  const addPath = ({ color }: ChartBand, path: string) =>
-    pathsByColor.set(color, (pathsByColor.get(color) ?? '') + path);
-  for (const band of xAxis.bands ?? [])
-    addPath(band, `M${scaleX(band.from)},${top}H${scaleX(band.to)}V${bottom}H${scaleX(band.from)}Z`);
-  for (const band of yAxis.bands ?? [])
-    addPath(band, `M${left},${scaleY(band.from)}V${scaleY(band.to)}H${right}V${scaleY(band.from)}Z`);
-  return [...pathsByColor];
-}
-
 /** The shaded bands, grid lines and tick labels behind a chart's series. */
-export function ChartAxes(props: ChartAxesProps) {
-  const { layout, xAxis, yAxis } = props;
+export function ChartAxes({ layout, xAxis, yAxis }: ChartAxesProps) {
   const { width, height, left, right, scaleX, scaleY } = layout;
   const colors = useThemeColors();
   const labelStyle = { fill: colors.muted, fontFamily: FONT_FAMILIES.bold, fontSize: AXIS_FONT_SIZE };
@@ -39,9 +25,7 @@ export function ChartAxes(props: ChartAxesProps) {
 
   return (
     <G>
-      {buildBandPaths(props).map(([color, path]) => (
-        <Path key={color} d={path} fill={color} opacity={BAND_OPACITY} />
-      ))}
+      <ChartBands layout={layout} xBands={xAxis.bands} yBands={yAxis.bands} />
       {selectSpacedTicks(yAxis.ticks, scaleY, AXIS_FONT_SIZE).map(({ value, label }) => (
         <G key={value}>
           <Line

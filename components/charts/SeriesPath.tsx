@@ -8,6 +8,8 @@ import type { ChartLayout } from './chartLayout';
 import type { ChartPoint, ChartSeries } from './chartTypes';
 
 const PATH_FRACTION_DIGITS = 1;
+/** A bold line through more points than this merges into a solid area. */
+const MAX_BOLD_POINT_COUNT = 300;
 
 const hasValue = (point: ChartPoint) => point.y !== null;
 
@@ -42,7 +44,7 @@ export function SeriesPath({ series, layout }: { series: ChartSeries; layout: Ch
         d={buildLinePath(points) ?? ''}
         fill="none"
         stroke={color}
-        strokeWidth={2}
+        strokeWidth={points.length > MAX_BOLD_POINT_COUNT ? 1.4 : 2}
         strokeLinejoin="round"
         strokeLinecap="round"
       />

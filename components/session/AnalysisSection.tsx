@@ -13,6 +13,8 @@ interface Measure {
   unit: string;
   fractionDigits: number;
   meaning: string;
+  /** Replaces `meaning` for a value below 0. */
+  negativeMeaning?: string;
 }
 
 const MEASURES: readonly Measure[] = [
@@ -28,7 +30,7 @@ const MEASURES: readonly Measure[] = [
     name: 'Fatigue index',
     unit: '%',
     fractionDigits: 0,
-    meaning: 'How much your power faded within a round, from its peak to its lowest point after that.',
+    meaning: 'How far your power fell from its peak within a round.',
   },
   {
     field: 'hrRecoveryBpm',
@@ -36,6 +38,7 @@ const MEASURES: readonly Measure[] = [
     unit: 'bpm',
     fractionDigits: 0,
     meaning: 'How far your heart rate fell in the minute after the work ended.',
+    negativeMeaning: 'Your heart rate kept rising in the minute after the work ended.',
   },
   {
     field: 'aerobicDriftPct',
@@ -43,36 +46,41 @@ const MEASURES: readonly Measure[] = [
     unit: '%',
     fractionDigits: 1,
     meaning: 'How much less power each heartbeat gave you in the second half than in the first.',
+    negativeMeaning: 'Each heartbeat gave you more power in the second half than in the first.',
   },
 ];
 
+function MeasureRow({ measure, value }: { measure: Measure; value: number }) {
+  const { name, unit, fractionDigits, meaning, negativeMeaning = meaning } = measure;
+  const valueText = formatNumber(value, fractionDigits);
+  const sentence = value < 0 ? negativeMeaning : meaning;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${name}, ${valueText} ${unit}. ${sentence}`}
+      className="flex-row items-center gap-3 py-3"
+    >
+      <View className="flex-1 gap-0.5">
+        <Text variant="heading">{name}</Text>
+        <Text variant="caption">{sentence}</Text>
+      </View>
+      <NumberText value={valueText} unit={unit} size={28} className="min-w-16 text-right" />
+    </View>
+  );
+}
+
 /** Draws nothing when no measure is valid. */
 export function AnalysisSection({ analysis }: { analysis: Analysis }) {
-  const measures = MEASURES.filter(({ field }) => analysis[field] !== null);
-  if (measures.length === 0) return null;
+  const rows = MEASURES.flatMap((measure) => {
+    const value = analysis[measure.field];
+    return value === null ? [] : [<MeasureRow key={measure.field} measure={measure} value={value} />];
+  });
+  if (rows.length === 0) return null;
   return (
     <>
       <SectionLabel title="Analysis" />
-      <RowGroup>
-        {measures.map(({ field, name, unit, fractionDigits, meaning }) => {
-          const value = formatNumber(analysis[field], fractionDigits);
-          return (
-            <View
-              key={field}
-              accessible
-              role="group"
-              aria-label={`${name}, ${value} ${unit}. ${meaning}`}
-              className="flex-row items-center gap-3 py-3"
-            >
-              <View className="flex-1 gap-0.5">
-                <Text variant="heading">{name}</Text>
-                <Text variant="caption">{meaning}</Text>
-              </View>
-              <NumberText value={value} unit={unit} size={28} className="min-w-16 text-right" />
-            </View>
-          );
-        })}
-      </RowGroup>
+      <RowGroup>{rows}</RowGroup>
     </>
   );
 }

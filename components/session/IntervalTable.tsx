@@ -28,7 +28,7 @@ import { ShowAllButton } from './ShowAllButton';
 
 /** A ten-round workout with its warm-up and cool-down is listed whole. */
 const COLLAPSED_ROW_COUNT = 22;
-const NAME_COLUMN_CLASS = 'flex-[94]';
+const NAME_COLUMN_CLASS = 'flex-[86]';
 
 interface Column {
   title: string;
@@ -50,19 +50,19 @@ function buildColumns(units: Units): Column[] {
     {
       title: 'Cal',
       spokenUnit: 'calories',
-      widthClass: 'flex-[40]',
+      widthClass: 'flex-[44]',
       formatCell: (row) => formatNumber(row.calories),
     },
     {
       title: unit,
       spokenUnit: unit,
-      widthClass: 'flex-[44]',
+      widthClass: 'flex-[46]',
       formatCell: (row) => formatDistance(row.distanceM, units),
     },
     {
       title: 'Pace',
       spokenUnit: `per ${unit}`,
-      widthClass: 'flex-[46]',
+      widthClass: 'flex-[45]',
       formatCell: (row) => formatPace(row.avgPaceSecPerKm, units),
     },
   ];

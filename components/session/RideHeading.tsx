@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { HealthSyncStatus } from '@/components/health/HealthSyncStatus';
 import { Text } from '@/components/ui/Text';
 import type { Session } from '@/src/domain/session';
 import { useNowMs } from '@/src/hooks/usePlatform';
@@ -36,6 +37,7 @@ export function RideHeading({ session, overline, accessory }: RideHeadingProps) 
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <Text variant="caption">{formatDayAndTime(session.startedAt, nowMs)}</Text>
+        <HealthSyncStatus sessionId={session.id} />
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
+import Info from 'lucide-react-native/icons/info';
 import { useMemo } from 'react';
 
-import { Text } from '@/components/ui/Text';
+import { Notice } from '@/components/ui/Notice';
 import { analyzeSession } from '@/src/domain/analysis';
 import { getWorkIntervals } from '@/src/domain/score';
 import type { SessionDetail } from '@/src/domain/session';
@@ -71,10 +72,14 @@ export function RideReport({ report: { detail, newRecords, bestOtherAttempt } }:
       {session.avgHr !== null && <ZonesCard session={session} />}
       <AnalysisSection analysis={analysis} />
       <IntervalTable detail={detail} />
-      <Text variant="caption" className="px-1 pt-1">
-        The bike’s console shows lower average watts because it works them out from your average rpm. Squall
-        averages the watts of every second, so your hard efforts count in full.
-      </Text>
+      {session.avgWatts !== null && (
+        <Notice
+          icon={Info}
+          tone="muted"
+          title="Why the console shows fewer watts"
+          message="The bike works out average watts from your average rpm. Squall averages the watts of every second, so hard efforts count in full."
+        />
+      )}
     </>
   );
 }

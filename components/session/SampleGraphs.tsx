@@ -55,7 +55,7 @@ interface SampleGraphsProps {
 /** The power and heart rate graphs. One that has no data says so instead. */
 export function SampleGraphs({ session, samples, intervals = [], targetWatts = null }: SampleGraphsProps) {
   const startSec = samples[0]?.tSec ?? 0;
-  const xAxis = buildElapsedAxis([startSec, startSec + samples.length]);
+  const xAxis = buildElapsedAxis([startSec, startSec + Math.max(1, samples.length - 1)]);
   const chartProps = { samples, zoneUpperBpm: session.zoneUpperBpm, height: CHART_HEIGHT };
 
   return (
@@ -77,11 +77,7 @@ export function SampleGraphs({ session, samples, intervals = [], targetWatts = n
           {intervals.length > 0 && <IntervalLegend intervals={intervals} />}
         </Card>
       ) : (
-        <MissingGraph
-          icon={ZapOff}
-          title="No power data"
-          message="The bike’s signal was lost for all of this time."
-        />
+        <MissingGraph icon={ZapOff} title="No power data" message="The bike sent nothing during this time." />
       )}
       {samples.some(({ hr }) => hr !== null) ? (
         <Card className="gap-2">

@@ -23,18 +23,20 @@ const UNRANKED_MESSAGES: Record<UnrankedReason, string> = {
 
 function RankedScore({ score, other }: { score: Score; other: RankedSession | null }) {
   const nowMs = useNowMs();
+  const { value, unit } = formatScoreParts(score);
   const isBest = other !== null && compareScores(score, other.score) > 0;
   return (
-    <View>
+    <View className="-mb-1">
       <CardHeader title={`Score · ${SCORE_LABELS[score.kind]}`} />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <View accessible role="group" aria-label={`Score, ${formatScore(score)}`}>
-          <NumberText
-            {...formatScoreParts(score)}
-            size={52}
-            className="text-primary"
-            unitClassName="text-[15px]"
-          />
+        <View
+          accessible
+          role="group"
+          aria-label={`Score, ${formatScore(score)}`}
+          className="flex-row items-baseline gap-1.5"
+        >
+          <NumberText value={value} size={52} className="text-primary" />
+          {unit ? <Text className="font-bold text-muted">{unit}</Text> : null}
         </View>
         <View className="grow items-end gap-1">
           <Badge

@@ -56,7 +56,7 @@ function Average({
         adjustsFontSizeToFit
         value={formatNumber(average)}
         unit={average === null ? undefined : 'avg'}
-        size={24}
+        size={22}
       />
       {maximum !== null && (
         <NumberText
@@ -103,7 +103,7 @@ export function StatisticsCard({ statistics, samples, pausedSec = 0 }: Statistic
   const time = formatDuration(durationSec);
   const distance = formatDistance(statistics.distanceM, units);
   const pace = formatPace(getAveragePaceSecPerKm(durationSec, statistics.distanceM), units);
-  const totalSize = Math.max(time.length, distance.length) > MAX_LARGE_TOTAL_LENGTH ? 25 : 32;
+  const totalSize = Math.max(time.length, distance.length) > MAX_LARGE_TOTAL_LENGTH ? 24 : 32;
 
   return (
     <Card className="gap-2.5">

@@ -40,7 +40,7 @@ export function ZonesCard({ session }: { session: Session }) {
             <NumberText
               value={formatDuration(zoneSec)}
               size={17}
-              className={longestSec < 3600 ? 'min-w-10 text-right' : 'min-w-[60px] text-right'}
+              className={longestSec < 3600 ? 'min-w-11 text-right' : 'min-w-16 text-right'}
             />
           </View>
         );
