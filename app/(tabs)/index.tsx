@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { WeekTotals } from '@/components/history/WeekTotals';
 import { BikeCard } from '@/components/train/BikeCard';
@@ -20,18 +21,25 @@ function buildRideRequest(mode: SessionMode, workout: WorkoutTemplate | null): R
 
 export default function TrainScreen() {
   const [selectedMode, setSelectedMode] = useState<SessionMode>('free');
+  const scrollRef = useRef<ScrollView>(null);
   const workoutQuery = useLastUsedWorkout();
   const request = buildRideRequest(selectedMode, workoutQuery.status === 'ready' ? workoutQuery.data : null);
 
   return (
     <Screen
       isTab
+      scrollRef={scrollRef}
       header={<PageHeader title="Train" accessory={<WeekTotals />} />}
       footer={<StartFooter request={request} />}
     >
       <BikeCard />
       <HrSourceCard />
-      <QuickStart workoutQuery={workoutQuery} selectedMode={request.mode} onSelect={setSelectedMode} />
+      <QuickStart
+        workoutQuery={workoutQuery}
+        selectedMode={request.mode}
+        onSelect={setSelectedMode}
+        onHintsLayout={() => scrollRef.current?.scrollToEnd()}
+      />
     </Screen>
   );
 }

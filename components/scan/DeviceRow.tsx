@@ -16,9 +16,9 @@ import { SignalBars } from './SignalBars';
 
 const FAILURE_MESSAGES = { timeout: 'Timed out.', failed: 'Couldn’t connect.' };
 const RETRY_ADVICE = {
-  bike: 'Hold CONNECT on the console, then tap to try again.',
+  bike: 'Hold CONNECT, then tap to try again.',
   hrStrap: 'Put the strap on, then tap to try again.',
-  watch: 'Turn on its heart rate broadcast, then tap to try again.',
+  watch: 'Turn on broadcast, then tap to try again.',
 };
 
 export function DeviceRow({ device, rssiDbm }: { device: Device; rssiDbm: number | null }) {

@@ -26,7 +26,6 @@ function ResultRow({ result: { id, kind, name, rssiDbm } }: { result: ScanResult
       subtitle="Not supported"
       accessory={rssiDbm !== null && <SignalBars rssiDbm={rssiDbm} />}
       onPress={() => undefined}
-      className="opacity-70"
     />
   );
 }

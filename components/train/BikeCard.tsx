@@ -6,7 +6,6 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { findLatestDevice, formatDeviceName } from '@/src/domain/device';
 import { useBluetoothState, useLinkStatus, useRememberedDevices } from '@/src/hooks/useDevices';
-import { mergeClasses } from '@/src/utils/mergeClasses';
 
 import { BikeHint } from './BikeHint';
 import { LinkStatusLine } from './LinkStatusLine';
@@ -20,7 +19,7 @@ export function BikeCard() {
   const isConnected = state === 'connected';
 
   return (
-    <Card className={mergeClasses('py-0', !isConnected && 'border-primary')}>
+    <Card className="py-0">
       <Row
         icon={DEVICE_ICONS.bike.icon}
         tone={isConnected ? 'success' : 'primary'}

@@ -24,7 +24,7 @@ export function BikeHint({ bike }: { bike: Device }) {
   return (
     <HintRow
       tone={failure ? 'danger' : 'muted'}
-      message={failure ? 'No answer. Hold CONNECT on the console and try again.' : HOLD_CONNECT_MESSAGE}
+      message={failure ? 'No answer. Hold CONNECT first.' : HOLD_CONNECT_MESSAGE}
       actionLabel="Reconnect"
       onPress={() => void connect(bike)}
     />

@@ -53,8 +53,7 @@ export function LastWorkoutOption({ query, ...selection }: LastWorkoutOptionProp
       mode="interval"
       title={workout.name}
       subtitle={`Last used · ${describeWorkout(workout)}`}
-    >
-      <WorkoutProfile structure={workout} height={PROFILE_HEIGHT} />
-    </RideOption>
+      drawing={<WorkoutProfile structure={workout} height={PROFILE_HEIGHT} />}
+    />
   );
 }

@@ -9,12 +9,15 @@ import { formatBpmRange, MODE_LABELS } from '@/src/utils/labels';
 
 import { LastWorkoutOption } from './LastWorkoutOption';
 import { RideOption, type RideSelection } from './RideOption';
+import { Zone2Hints } from './Zone2Hints';
 
 interface QuickStartProps extends RideSelection {
   workoutQuery: DataQuery<WorkoutTemplate | null>;
+  /** Called when hints appear, which on a small phone is below the fold. */
+  onHintsLayout: () => void;
 }
 
-export function QuickStart({ workoutQuery, ...selection }: QuickStartProps) {
+export function QuickStart({ workoutQuery, onHintsLayout, ...selection }: QuickStartProps) {
   const zone2Range = getZone2Range(useSettings());
   return (
     <>
@@ -31,6 +34,7 @@ export function QuickStart({ workoutQuery, ...selection }: QuickStartProps) {
           mode="zone2"
           title={MODE_LABELS.zone2}
           subtitle={`Hold ${formatBpmRange(zone2Range)} bpm`}
+          hints={<Zone2Hints onLayout={onHintsLayout} />}
         />
         <LastWorkoutOption {...selection} query={workoutQuery} />
       </View>

@@ -2,9 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PressableCard } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { RIDE_ICONS } from '@/components/ui/rideIcons';
 import { Row } from '@/components/ui/Row';
+import { SpringPressable } from '@/components/ui/SpringPressable';
 import type { SessionMode } from '@/src/domain/session';
 import { useThemeColors } from '@/src/hooks/useTheme';
 import { mergeClasses } from '@/src/utils/mergeClasses';
@@ -18,10 +19,20 @@ interface RideOptionProps extends RideSelection {
   mode: SessionMode;
   title: string;
   subtitle: string;
-  children?: ReactNode;
+  drawing?: ReactNode;
+  /** Shown while the option is selected, outside its touch target. */
+  hints?: ReactNode;
 }
 
-export function RideOption({ mode, title, subtitle, selectedMode, onSelect, children }: RideOptionProps) {
+export function RideOption({
+  mode,
+  title,
+  subtitle,
+  selectedMode,
+  onSelect,
+  drawing,
+  hints,
+}: RideOptionProps) {
   const colors = useThemeColors();
   const isSelected = mode === selectedMode;
   const radio = (
@@ -36,16 +47,19 @@ export function RideOption({ mode, title, subtitle, selectedMode, onSelect, chil
   );
 
   return (
-    <PressableCard
-      role="radio"
-      aria-label={title}
-      accessibilityHint={subtitle}
-      aria-checked={isSelected}
-      onPress={() => onSelect(mode)}
-      className={mergeClasses('py-0', isSelected && 'border-primary')}
-    >
-      <Row {...RIDE_ICONS[mode]} title={title} subtitle={subtitle} accessory={radio} />
-      {children ? <View className="pb-3.5">{children}</View> : null}
-    </PressableCard>
+    <Card className={mergeClasses('p-0', isSelected && 'border-primary')}>
+      <SpringPressable
+        role="radio"
+        aria-label={title}
+        accessibilityHint={subtitle}
+        aria-checked={isSelected}
+        onPress={() => onSelect(mode)}
+        className="px-3.5"
+      >
+        <Row {...RIDE_ICONS[mode]} title={title} subtitle={subtitle} accessory={radio} />
+        {drawing ? <View className="pb-3.5">{drawing}</View> : null}
+      </SpringPressable>
+      {isSelected && hints}
+    </Card>
   );
 }

@@ -6,14 +6,11 @@ import { useLinkStatus } from '@/src/hooks/useDevices';
 import { useStartRide } from '@/src/hooks/useStartRide';
 import type { RideRequest } from '@/src/services/ride/rideState';
 
-import { Zone2Hints } from './Zone2Hints';
-
 export function StartFooter({ request }: { request: RideRequest }) {
   const startRide = useStartRide();
   const isBikeConnected = useLinkStatus('bike').state === 'connected';
   return (
     <>
-      {request.mode === 'zone2' && <Zone2Hints />}
       {!isBikeConnected && (
         <Text variant="caption" className="text-center">
           Connect your bike to start

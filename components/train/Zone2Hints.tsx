@@ -3,18 +3,22 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
+import { Divider } from '@/components/ui/Card';
 import { useLinkStatus } from '@/src/hooks/useDevices';
 import { useSettings } from '@/src/hooks/useSettings';
 
 import { HintRow } from './HintRow';
 
-export function Zone2Hints() {
+export function Zone2Hints({ onLayout }: { onLayout: () => void }) {
   const { maxHr, isMaxHrSet, zone2LowBpm } = useSettings();
   const hasHrSource = useLinkStatus('hr').state === 'connected';
   const isRangeAssumed = !isMaxHrSet && zone2LowBpm === null;
 
+  if (hasHrSource && !isRangeAssumed) return null;
+
   return (
-    <View aria-live="polite" className="px-1">
+    <View aria-live="polite" className="px-3.5" onLayout={onLayout}>
+      <Divider />
       {!hasHrSource && (
         <HintRow
           icon={TriangleAlert}
@@ -28,7 +32,7 @@ export function Zone2Hints() {
       {isRangeAssumed && (
         <HintRow
           icon={Info}
-          message={`Assumes a max heart rate of ${maxHr}`}
+          message={`Assumes max heart rate ${maxHr}`}
           actionLabel="Set yours"
           onPress={() => router.navigate('/settings/zones')}
         />

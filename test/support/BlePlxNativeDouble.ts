@@ -32,7 +32,7 @@ function emitEvent(name: string, payload: unknown): void {
 
 /**
  * The native half of react-native-ble-plx 3.5.1, with its quirks, over the radio of a `FakeBleTransport`.
- * The library's own JavaScript runs on top of it. Import this file before the library.
+ * The library's own JavaScript runs on top of it.
  */
 class BlePlxNativeDouble {
   readonly ScanEvent = 'ScanEvent';

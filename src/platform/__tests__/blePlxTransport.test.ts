@@ -1,5 +1,3 @@
-import { blePlxNativeDouble } from '@/test/support/BlePlxNativeDouble';
-
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, ScanMode } from 'react-native-ble-plx';
 
@@ -9,8 +7,15 @@ import { VirtualClock } from '@/dev/VirtualClock';
 import { FITNESS_MACHINE_SERVICE } from '@/src/bluetooth/gatt';
 import { LinkController } from '@/src/bluetooth/LinkController';
 import { BIKE_PROFILE } from '@/src/bluetooth/sensorProfiles';
+import { blePlxNativeDouble } from '@/test/support/BlePlxNativeDouble';
 
 import { createBlePlxTransport } from '../blePlxTransport';
+
+// The library reads its native module on import, so the double is installed first.
+jest.mock('react-native-ble-plx', () => {
+  jest.requireActual('@/test/support/BlePlxNativeDouble');
+  return jest.requireActual('react-native-ble-plx');
+});
 
 const SCAN_LISTENER = { onAdvertisement() {}, onFailure() {} };
 

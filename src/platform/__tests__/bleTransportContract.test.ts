@@ -1,5 +1,3 @@
-import { blePlxNativeDouble } from '@/test/support/BlePlxNativeDouble';
-
 import { PermissionsAndroid } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
@@ -12,8 +10,15 @@ import {
   HEART_RATE_SERVICE,
   INDOOR_BIKE_DATA,
 } from '@/src/bluetooth/gatt';
+import { blePlxNativeDouble } from '@/test/support/BlePlxNativeDouble';
 
 import { createBlePlxTransport } from '../blePlxTransport';
+
+// The library reads its native module on import, so the double is installed first.
+jest.mock('react-native-ble-plx', () => {
+  jest.requireActual('@/test/support/BlePlxNativeDouble');
+  return jest.requireActual('react-native-ble-plx');
+});
 
 function createAdapter(radio) {
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
