@@ -1,5 +1,4 @@
 import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-
 import type { SnapshotStorage } from '@/src/db/database';
 
 import type { MemoryFiles } from './memoryFiles';
