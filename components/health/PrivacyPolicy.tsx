@@ -6,7 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/Card';
 import { IconSquare } from '@/components/ui/IconSquare';
@@ -14,6 +14,11 @@ import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { useHealthStore } from '@/src/hooks/useHealthSync';
+
+const BLUETOOTH_TEXT =
+  Platform.OS === 'android'
+    ? 'Only to read your bike and heart rate device. Android 11 and older need the location permission for that, but Squall never uses your location.'
+    : 'Only to read your bike and heart rate device. Squall never uses your location.';
 
 function PolicyRow({ icon, title, text }: { icon: LucideIcon; title: string; text: string }) {
   return (
@@ -47,11 +52,7 @@ export function PrivacyPolicy() {
           title={storeName}
           text={`If you allow it, Squall writes each ride to ${storeName}: the workout, active calories, distance, heart rate, power and cadence. It reads nothing back. Turn off health sync in Settings at any time.`}
         />
-        <PolicyRow
-          icon={Bluetooth}
-          title="Bluetooth"
-          text="Only to read your bike and heart rate device. Android 11 and older need the location permission for that. Squall never uses your location."
-        />
+        <PolicyRow icon={Bluetooth} title="Bluetooth" text={BLUETOOTH_TEXT} />
         <PolicyRow
           icon={Smartphone}
           title="This phone"
