@@ -10,8 +10,8 @@ import { useSettings, useUpdateSettings } from '@/src/hooks/useSettings';
 
 const VOLUME_NOTE =
   Platform.OS === 'ios'
-    ? 'Cues play over your music. Your iPhone may silence them while it’s locked or in another app.'
-    : 'Cues play over your music. Turn the volume up to hear them above the fan.';
+    ? 'They play over your music. Your iPhone may silence them while it’s locked or in another app.'
+    : 'They play over your music. Turn it up to hear them over the fan.';
 
 export function AudioCueRows() {
   const { audioCues } = useSettings();

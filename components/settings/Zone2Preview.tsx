@@ -71,7 +71,11 @@ export function Zone2Preview({ range, zones }: Zone2PreviewProps) {
   return (
     <Card className="gap-2">
       <View className="items-center">
-        <NumberText value={range ? formatBpmRange(range) : MISSING_VALUE} unit="bpm" size={48} />
+        <NumberText
+          value={range ? formatBpmRange(range) : MISSING_VALUE}
+          unit={range ? 'bpm' : undefined}
+          size={48}
+        />
         <Text variant="caption" className="text-center">
           {range
             ? `${formatPercent(range.lowBpm)}–${formatPercent(range.highBpm)}% of your max of ${zones.maxHr}`

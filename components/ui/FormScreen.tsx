@@ -35,7 +35,7 @@ export function FormScreen({ form, header, onSaved, children }: FormScreenProps)
       icon: PencilOff,
       tone: 'warning',
       title: 'Discard changes?',
-      message: 'What you’ve changed here hasn’t been saved.',
+      message: 'Your changes haven’t been saved.',
       actions: [
         { label: 'Keep editing', variant: 'primary' },
         { label: 'Discard', variant: 'danger', onPress: () => navigation.dispatch(data.action) },

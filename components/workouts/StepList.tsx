@@ -43,7 +43,11 @@ function buildStepLines(structure: WorkoutStructure): StepLine[] {
         targetWatts !== null && `${formatNumber(targetWatts)} W at ${describeTargetRpm(targetWatts)}`,
       ],
     },
-    { kind: 'rest', value: isRoundDurationFixed ? `until ${formatDuration(workSec + restSec)}` : restValue },
+    {
+      kind: 'rest',
+      value: isRoundDurationFixed ? `until ${formatDuration(workSec + restSec)}` : restValue,
+      notes: [isRoundDurationFixed && 'What’s left of each round'],
+    },
     { kind: 'cooldown', value: formatStep(cooldownSec) },
   ];
 }
@@ -54,7 +58,7 @@ export function StepList({ structure }: { structure: WorkoutStructure }) {
     <View className="gap-2 pt-2">
       {buildStepLines(structure).map(({ kind, value, notes = [] }) => {
         if (value === null) return null;
-        const note = notes.filter(Boolean).join(' · ');
+        const note = notes.filter(Boolean).join('\n');
         return (
           <View key={kind} accessible className="flex-row items-center gap-2.5">
             <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: INTERVAL_FILLS[kind] }} />

@@ -15,11 +15,7 @@ import { WorkoutNotFound } from './WorkoutNotFound';
 
 function ReadOnlyPreset({ id }: { id: string }) {
   return (
-    <EmptyState
-      icon={Lock}
-      title="Presets can’t be edited"
-      message="Duplicate this one to make a version of your own."
-    >
+    <EmptyState icon={Lock} title="Presets can’t be edited" message="Duplicate it to make your own version.">
       <Button
         label="Duplicate"
         icon={Copy}

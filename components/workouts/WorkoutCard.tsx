@@ -31,9 +31,9 @@ export function WorkoutCard({ workout }: { workout: WorkoutTemplate }) {
           <Text variant="heading">{workout.name}</Text>
           <Text variant="caption">{description}</Text>
         </View>
-        <View className="flex-row items-baseline gap-1">
+        <View className="items-end">
           {isDurationVariable(workout) && (
-            <Text variant="caption" className="font-bold text-[12px]">
+            <Text variant="caption" className="font-bold text-[12px] leading-[13px]">
               up to
             </Text>
           )}

@@ -29,7 +29,7 @@ export type ZoneFormValues = Record<keyof typeof ZONE_FIELDS, string>;
 export type ZoneSettings = Pick<Settings, 'maxHr' | 'zoneUpperPct'>;
 
 function checkBoundsIncrease(zones: ZoneSettings, context: z.RefinementCtx): void {
-  const { zoneUpperPct, maxHr } = zones;
+  const { zoneUpperPct } = zones;
   const upperBpm = getZoneUpperBpm(zones);
   ZONE_BOUND_NAMES.forEach((name, index) => {
     const addError = (message: string) => context.addIssue({ code: 'custom', path: [name], message });
@@ -37,7 +37,7 @@ function checkBoundsIncrease(zones: ZoneSettings, context: z.RefinementCtx): voi
     const previousPct = zoneUpperPct[index - 1] ?? 0;
     if (pct <= previousPct) addError(`Enter more than zone ${index}’s ${previousPct}%`);
     else if (upperBpm[index] === upperBpm[index - 1]) {
-      addError(`At a max of ${maxHr}, this ends at ${upperBpm[index]} bpm like zone ${index}. Enter more`);
+      addError(`Zone ${index} also ends at ${upperBpm[index]} bpm. Enter a higher percentage`);
     }
   });
 }

@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { advanceSeconds, connectDevices, expect, openApp, pressButton, test } from '../browser/fixtures';
+import { getField } from '../browser/getField';
 
 const GET_READY_SEC = 5;
 const SMALL_PHONE = { width: 360, height: 640 };
 const KEYBOARD_HEIGHT = 290;
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 test('a rider builds a workout, rides it and reads its table', async ({ page }) => {
   await openApp(page, '/workouts');

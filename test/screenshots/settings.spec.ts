@@ -1,5 +1,6 @@
 import { captureState } from '../browser/captureState';
 import { connectDevices, expect, openApp, pressButton, test } from '../browser/fixtures';
+import { getField } from '../browser/getField';
 
 test('settings tab', async ({ page }) => {
   await openApp(page, '/settings');
@@ -30,8 +31,8 @@ test('zone editor', async ({ page }) => {
   await expect(page.getByText('Each zone ends at')).toBeVisible();
   await captureState(page, 'zones-default');
 
-  await page.getByRole('textbox', { name: 'Zone 2 upper percent' }).fill('60,1');
-  await page.getByRole('textbox', { name: 'Zone 4 upper percent' }).fill('75');
+  await getField(page, 'Zone 2 upper percent').fill('60,1');
+  await getField(page, 'Zone 4 upper percent').fill('75');
   await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveCount(2);
   await captureState(page, 'zones-errors');
@@ -42,7 +43,7 @@ test('Zone 2 range editor', async ({ page }) => {
   await expect(page.getByText('Follow my zones')).toBeVisible();
   await captureState(page, 'zone2-range-following');
 
-  await page.getByRole('textbox', { name: 'Low end' }).fill('140');
+  await getField(page, 'Low end').fill('140');
   await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveCount(1);
   await captureState(page, 'zone2-range-error');

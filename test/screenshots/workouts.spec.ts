@@ -4,6 +4,7 @@ import { PRESET_WORKOUTS } from '@/src/domain/presets';
 
 import { captureState } from '../browser/captureState';
 import { connectDevices, expect, openApp, pressButton, test } from '../browser/fixtures';
+import { getField } from '../browser/getField';
 import {
   buildRoundSegments,
   buildSessionDetail,
@@ -46,10 +47,6 @@ async function saveAttempt(page: Page, { ageDays, caloriesPerSec }) {
     await squall.app.sessionRepository.saveFinishedSession(detail, { storedSampleCount: 0 });
     squall.app.dataChanges.emit('sessions');
   }, detail);
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
 }
 
 test('workout library', async ({ page }) => {
