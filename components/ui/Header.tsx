@@ -16,7 +16,7 @@ interface HeaderProps {
 /** The header of a tab. */
 export function PageHeader({ title, accessory }: HeaderProps) {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <Text variant="pageTitle" role="heading">
         {title}
       </Text>
