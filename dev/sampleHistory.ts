@@ -11,7 +11,7 @@ import { getZone2Range, getZoneUpperBpm } from '@/src/domain/zones';
 
 import { createSeededRandom } from './riderModel';
 import { simulateRecording } from './sampleRide';
-import { SAMPLE_ROTATION, type SampleWorkout } from './sampleWorkouts';
+import { getSampleWorkout } from './sampleWorkouts';
 
 const SEED = 20_270_110;
 const SIX_MONTHS = { rideCount: 90, dayCount: 182 };
@@ -37,12 +37,9 @@ function buildSampleId(rideIndex: number, partIndex: number): string {
   return `5a3b1e00-0000-4000-9000-${String(rideIndex).padStart(8, '0')}${String(partIndex).padStart(4, '0')}`;
 }
 
-function buildSampleRide(
-  rideIndex: number,
-  workout: SampleWorkout,
-  options: SampleRideOptions,
-): SessionDetail {
+function buildSampleRide(rideIndex: number, options: SampleRideOptions): SessionDetail {
   const { nowMs, rideCount, dayCount } = options;
+  const workout = getSampleWorkout(rideIndex, rideCount);
   const seed = SEED + rideIndex;
   const getRandom = createSeededRandom(seed);
   const getVariation = () => 1 + (getRandom() * 2 - 1) * DAILY_VARIATION;
@@ -58,10 +55,11 @@ function buildSampleRide(
     zoneUpperBpm: getZoneUpperBpm(DEFAULT_SETTINGS),
     zone2Range: getZone2Range(DEFAULT_SETTINGS),
   };
+  const fitness = START_FITNESS + FITNESS_GAIN * progress;
   const recording = simulateRecording(setup, {
     seed,
-    fitness: (START_FITNESS + FITNESS_GAIN * progress) * getVariation(),
-    watts: workout.watts * getVariation(),
+    fitness: fitness * getVariation(),
+    watts: workout.watts * fitness * getVariation(),
     fadeRatio: workout.fadeRatio * (1 - PACING_GAIN * progress) * (0.75 + getRandom() / 2),
     durationSec: Math.round((setup.mode === 'zone2' ? 1800 : 720) + getRandom() * 900),
     hasStrap: (rideIndex + 1) % STRAPLESS_RIDE_PERIOD !== 0,
@@ -78,8 +76,7 @@ function buildSampleRide(
 /** Yields the rides of a rider who improves, oldest first. The same options always give the same rides. */
 export function* generateSampleRides(options: SampleRideOptions): Generator<SessionDetail> {
   for (let rideIndex = 0; rideIndex < options.rideCount; rideIndex += 1) {
-    const workout = SAMPLE_ROTATION[rideIndex % SAMPLE_ROTATION.length];
-    if (workout) yield buildSampleRide(rideIndex, workout, options);
+    yield buildSampleRide(rideIndex, options);
   }
 }
 

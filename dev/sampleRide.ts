@@ -13,7 +13,7 @@ const SURGE_TIME_SEC = 45;
 export interface SampleEffort {
   seed: number;
   fitness: number;
-  /** The power at the start of the work, at a `fitness` of 1. */
+  /** The power at the start of the work. */
   watts: number;
   /** The share of `watts` that is lost by the last round, or by the end of a single effort. */
   fadeRatio: number;
@@ -35,9 +35,7 @@ export function simulateRecording(setup: SessionSetup, effort: SampleEffort): Re
   function rideSecond(targetWatts: number) {
     const tSec = samples.length;
     const surge = 1 + SURGE_RATIO * Math.sin(effort.seed + tSec / SURGE_TIME_SEC);
-    const { watts, rpm, bpm, ...counters } = rider.stepTowardRpm(
-      getEchoRpm(targetWatts * surge * effort.fitness),
-    );
+    const { watts, rpm, bpm, ...counters } = rider.stepTowardRpm(getEchoRpm(targetWatts * surge));
     const hr = effort.hasStrap ? bpm : null;
     const isMissing = effort.dropout && tSec >= effort.dropout.startSec && tSec < effort.dropout.endSec;
     totalCalories = counters.totalCalories;

@@ -22,6 +22,7 @@ const NORWEGIAN = { setup: getPresetSetup('Norwegian 4 × 4'), watts: 270, fadeR
 const EMOM = { setup: getPresetSetup('EMOM 10 × 12 Cal'), watts: 380, fadeRatio: 0.2 };
 const FIFTY_CALORIES = { setup: getPresetSetup('50 Calories for Time'), watts: 430, fadeRatio: 0.6 };
 const SPRINT_TEST = { setup: getPresetSetup('30-Second Sprint Test'), watts: 960, fadeRatio: 0.45 };
+const AEROBIC_HOUR = { setup: getPresetSetup('Aerobic Hour'), watts: 165, fadeRatio: 0.05 };
 const CALORIE_TEST = { setup: getPresetSetup('10-Minute Calorie Test'), watts: 275, fadeRatio: 0.08 };
 
 /** A custom workout that the rider has since deleted. */
@@ -45,11 +46,27 @@ const FRIDAY_FINISHER: SampleWorkout = {
   fadeRatio: 0.24,
 };
 
-/** The workouts of the sample history, in the order in which they repeat. */
-export const SAMPLE_ROTATION: readonly SampleWorkout[] = [
+/** The rider repeats these in the first half of the history. */
+const BASE_BLOCK = [
   SPRINT_TEST,
   ZONE_2,
   EMOM,
+  FREE_RIDE,
+  FRIDAY_FINISHER,
+  TABATA,
+  ZONE_2,
+  CALORIE_TEST,
+  FIFTY_CALORIES,
+  AEROBIC_HOUR,
+  THIRTY_THIRTY,
+  TABATA,
+];
+
+/** The second half has no sprint test and no long ride, so the recent power curve differs from the all-time one. */
+const INTENSITY_BLOCK = [
+  ZONE_2,
+  EMOM,
+  NORWEGIAN,
   FREE_RIDE,
   FIFTY_CALORIES,
   TABATA,
@@ -66,3 +83,8 @@ export const SAMPLE_ROTATION: readonly SampleWorkout[] = [
   FIFTY_CALORIES,
   TABATA,
 ];
+
+export function getSampleWorkout(rideIndex: number, rideCount: number): SampleWorkout {
+  const block = rideIndex < rideCount / 2 ? BASE_BLOCK : INTENSITY_BLOCK;
+  return block[rideIndex % block.length] ?? FREE_RIDE;
+}

@@ -1,3 +1,4 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { View } from 'react-native';
@@ -11,7 +12,7 @@ import { getWorkIntervals } from '@/src/domain/score';
 import type { SessionDetail } from '@/src/domain/session';
 import { useNowMs } from '@/src/hooks/usePlatform';
 import { useThemeColors } from '@/src/hooks/useTheme';
-import { formatDay, formatDayAndTime, formatShortDate } from '@/src/utils/formatDate';
+import { formatDay, formatDayAndTime } from '@/src/utils/formatDate';
 import { getRideTitle } from '@/src/utils/labels';
 
 import type { ComparedPair, ComparedRide } from './comparedRide';
@@ -28,13 +29,17 @@ function RideCard({ ride: { session, color }, dateLabel }: { ride: ComparedRide;
   );
 }
 
+/** The shortest form that tells two dates apart. The ride cards give them in full. */
+function getDatePattern(laterMs: number, earlierMs: number): string {
+  return differenceInCalendarMonths(laterMs, earlierMs) < 12 ? 'd MMM' : 'MMM yyyy';
+}
+
 export function Comparison({ later, earlier }: Record<keyof ComparedPair, SessionDetail>) {
   const colors = useThemeColors();
   const nowMs = useNowMs();
-  // Rides of one day are told apart by their times.
   const isOneDay = isSameDay(later.session.startedAt, earlier.session.startedAt);
-  const getName = ({ session }: SessionDetail) =>
-    isOneDay ? format(session.startedAt, 'HH:mm') : formatShortDate(session.startedAt, nowMs);
+  const namePattern = isOneDay ? 'HH:mm' : getDatePattern(later.session.startedAt, earlier.session.startedAt);
+  const getName = ({ session }: SessionDetail) => format(session.startedAt, namePattern);
   const formatDate = isOneDay ? formatDayAndTime : formatDay;
   const pair: ComparedPair = {
     later: { ...later, name: getName(later), color: colors.primary },

@@ -17,6 +17,7 @@ interface Measure {
   label: string;
   getValue: (session: Session) => number | null;
   fractionDigits?: number;
+  suffix?: string;
   isDuration?: boolean;
   /** 1 where a higher value is progress, and -1 where a lower one is. Omitted where neither is. */
   direction?: 1 | -1;
@@ -39,7 +40,13 @@ function listMeasures(units: Units): Measure[] {
     { label: 'Average rpm', getValue: (ride) => ride.avgRpm },
     { label: 'Heart rate', getValue: (ride) => ride.avgHr },
     { label: 'Max heart rate', getValue: (ride) => ride.maxHr },
-    { label: 'Consistency, %', getValue: (ride) => ride.consistencyPct, direction: 1, requiresBoth: true },
+    {
+      label: 'Consistency',
+      suffix: '%',
+      getValue: (ride) => ride.consistencyPct,
+      direction: 1,
+      requiresBoth: true,
+    },
     {
       label: 'Time in zone',
       getValue: (ride) => ride.timeInZone2Sec,
@@ -86,9 +93,17 @@ function listLeadingMeasures(later: Session, earlier: Session): Measure[] {
 }
 
 function buildRow(measure: Measure, later: Session, earlier: Session): ComparisonRow | null {
-  const { label, getValue, fractionDigits = 0, isDuration, direction = 0, requiresBoth } = measure;
+  const {
+    label,
+    getValue,
+    fractionDigits = 0,
+    suffix = '',
+    isDuration,
+    direction = 0,
+    requiresBoth,
+  } = measure;
   const formatValue = (value: number | null) =>
-    isDuration ? formatDuration(value) : formatNumber(value, fractionDigits);
+    isDuration ? formatDuration(value) : formatNumber(value, fractionDigits) + suffix;
   const laterValue = getValue(later);
   const earlierValue = getValue(earlier);
   const row = {

@@ -1,29 +1,22 @@
-import Svg, { Path } from 'react-native-svg';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { View } from 'react-native';
 
 import { Card, CardHeader } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/src/hooks/useTheme';
 
-const OUTLINE_PATH = 'M4,40L52,31L100,35L148,21L196,25L244,12L296,6';
-
 /** Stands in for a chart that has no data, and says how to get some. */
 export function EmptyChartCard({ title, message }: { title: string; message: string }) {
   const colors = useThemeColors();
   return (
-    <Card className="gap-2">
+    <Card className="gap-2.5">
       <CardHeader title={title} />
-      <Svg aria-hidden width="100%" height={46} viewBox="0 0 300 46">
-        <Path
-          d={OUTLINE_PATH}
-          fill="none"
-          stroke={colors.muted}
-          strokeOpacity={0.4}
-          strokeWidth={2}
-          strokeDasharray="2 6"
-          strokeLinecap="round"
-        />
-      </Svg>
-      <Text variant="caption">{message}</Text>
+      <View className="items-center gap-2 rounded-control border border-dashed border-border px-6 py-4">
+        <ChartLine size={22} color={colors.muted} />
+        <Text variant="caption" className="text-center">
+          {message}
+        </Text>
+      </View>
     </Card>
   );
 }

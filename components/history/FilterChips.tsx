@@ -1,9 +1,11 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import type { WorkoutFilter } from '@/src/domain/history';
 import { getRideTitle } from '@/src/utils/labels';
+
+const REVEAL_MARGIN = 72;
 
 interface FilterChipsProps {
   filters: readonly WorkoutFilter[];
@@ -19,22 +21,28 @@ export function FilterChips({ filters, selectedFilter, onChange }: FilterChipsPr
     if (selectedFilter === null) scrollRef.current?.scrollTo({ x: 0 });
   }, [selectedFilter]);
 
+  // The row mounts again after Records, scrolled to its start.
+  function revealChip({ nativeEvent }: LayoutChangeEvent) {
+    scrollRef.current?.scrollTo({ x: nativeEvent.layout.x - REVEAL_MARGIN, animated: false });
+  }
+
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      className="-mx-4 -mb-1.5 grow-0"
+      className="-mx-4 -mb-1 grow-0"
     >
       <View role="radiogroup" aria-label="Filter by workout" className="flex-row gap-2 px-4">
         <Chip label="All" isSelected={selectedFilter === null} onPress={() => onChange(null)} />
         {filters.map((filter) => (
-          <Chip
-            key={filter.workoutKey}
-            label={getRideTitle(filter)}
-            isSelected={filter === selectedFilter}
-            onPress={() => onChange(filter.workoutKey)}
-          />
+          <View key={filter.workoutKey} onLayout={(event) => filter === selectedFilter && revealChip(event)}>
+            <Chip
+              label={getRideTitle(filter)}
+              isSelected={filter === selectedFilter}
+              onPress={() => onChange(filter.workoutKey)}
+            />
+          </View>
         ))}
       </View>
     </ScrollView>

@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import Check from 'lucide-react-native/icons/check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { View } from 'react-native';
@@ -32,6 +34,11 @@ function describeRide({ ride, todayMs, hasRecord }: RideRowProps): string {
     ...(ride.avgWatts === null ? [] : [`${formatNumber(ride.avgWatts)} watts on average`]),
     ...(hasRecord ? ['holds a record'] : []),
   ].join(', ');
+}
+
+/** Without the year, which the month's header gives. */
+function formatDayInMonth(timeMs: number, todayMs: number): string {
+  return isSameYear(timeMs, todayMs) ? formatDay(timeMs, todayMs) : format(timeMs, 'EEE d MMM');
 }
 
 function SelectionMark({ isSelected }: { isSelected: boolean }) {
@@ -79,7 +86,7 @@ export function RideRow(props: RideRowProps) {
           )}
         </View>
         <Text variant="caption">
-          {formatDay(ride.startedAt, todayMs)} · {formatRoundedDuration(ride.activeSec)}
+          {formatDayInMonth(ride.startedAt, todayMs)} · {formatRoundedDuration(ride.activeSec)}
         </Text>
       </View>
       <View className="items-end">

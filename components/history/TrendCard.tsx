@@ -16,8 +16,6 @@ import { openRide } from './openRide';
 import { TrendChart } from './TrendChart';
 import { describeTrendChange, formatTrendStart, formatTrendValue, TREND_APPEARANCES } from './trendText';
 
-const CHEVRON_ON_BASELINE = { marginTop: 15 };
-
 interface TrendCardProps {
   metric: TrendMetric;
   /** Oldest first. */
@@ -54,15 +52,14 @@ export function TrendCard({ metric, rides, dateAxis, todayMs }: TrendCardProps) 
       <SpringPressable
         aria-label={`${title}, latest ride, ${formatTrendValue(metric, latestPoint.value)}, ${latestDay}`}
         onPress={() => openRide(latestPoint.sessionId)}
-        containerClassName="-mt-1 self-start"
+        containerClassName="-mt-0.5"
         className="min-h-11 flex-row items-center gap-0.5"
       >
-        <NumberText
-          value={formatNumber(latestPoint.value, fractionDigits)}
-          unit={`${unit} · ${latestDay}`}
-          size={30}
-        />
-        <ChevronRight size={14} color={colors.muted} strokeWidth={2.6} style={CHEVRON_ON_BASELINE} />
+        <NumberText value={formatNumber(latestPoint.value, fractionDigits)} unit={unit} size={30} />
+        <Text variant="caption" className="flex-1 text-right">
+          Latest · {latestDay}
+        </Text>
+        <ChevronRight size={15} color={colors.muted} strokeWidth={2.4} />
       </SpringPressable>
       <TrendChart
         metric={metric}
@@ -72,7 +69,7 @@ export function TrendCard({ metric, rides, dateAxis, todayMs }: TrendCardProps) 
         spokenSummary={`${title} chart of ${formatCount(points.length, 'ride')}`}
       />
       <Text variant="caption" className="pt-2">
-        {description?.sentence ?? 'One more ride, and you’ll see which way this is going.'}
+        {description?.sentence ?? 'One more ride will show the trend.'}
       </Text>
     </Card>
   );

@@ -17,6 +17,8 @@ interface TrendAppearance {
   emptyMessage: string;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const POWER_APPEARANCE = {
   unit: 'W',
   fractionDigits: 0,
@@ -52,7 +54,7 @@ export const TREND_APPEARANCES: Record<TrendMetric, TrendAppearance> = {
     unit: '%',
     fractionDigits: 0,
     tone: 'success',
-    changeUnit: 'pts',
+    changeUnit: 'pt',
     isHigherBetter: true,
     emptyMessage: 'Ride two or more rounds to see how evenly you pace them.',
   },
@@ -61,7 +63,7 @@ export const TREND_APPEARANCES: Record<TrendMetric, TrendAppearance> = {
 /** `511 W` or `96%`. */
 export function formatTrendValue(metric: TrendMetric, value: number): string {
   const { unit, fractionDigits } = TREND_APPEARANCES[metric];
-  return `${formatNumber(value, fractionDigits)}${unit === '%' ? '' : ' '}${unit}`;
+  return `${formatNumber(value, fractionDigits)}${unit === '%' ? '' : NO_BREAK_SPACE}${unit}`;
 }
 
 /** `14 Dec`, `Oct` or `Oct 2024`: the further back, the coarser. */

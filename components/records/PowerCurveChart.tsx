@@ -18,7 +18,7 @@ const WINDOWS_SEC = BEST_SIZES.power;
 
 /** The windows are spaced evenly, which is close to a logarithmic axis. */
 const WINDOW_AXIS: ChartAxis = {
-  domain: [-0.3, WINDOWS_SEC.length - 1],
+  domain: [-0.2, WINDOWS_SEC.length - 1],
   ticks: WINDOWS_SEC.map((windowSec, index) => ({
     value: index,
     label: windowSec < 60 ? `${windowSec}s` : `${windowSec / 60}m`,
@@ -59,7 +59,7 @@ export function PowerCurveChart({ allTime, recent }: PowerCurves) {
     return points.map(({ x, y }) => (
       <Text
         key={x}
-        x={scaleX(x) + AXIS_CHARACTER_WIDTH / 2}
+        x={scaleX(x) + AXIS_CHARACTER_WIDTH}
         y={scaleY(y) - LABEL_OFFSET}
         textAnchor="middle"
         fill={colors.foreground}
@@ -77,7 +77,7 @@ export function PowerCurveChart({ allTime, recent }: PowerCurves) {
       spokenSummary={`Power curve. ${allTime.map((record) => `${getBestLabel(record)}, ${formatNumber(record.value)} watts`).join('. ')}`}
       series={[
         { points: recent.map(convertToPoint), color: colors.muted },
-        { points, color: colors.primary, markers: 'all' },
+        { points, color: colors.primary, markers: 'all', hasArea: true },
       ]}
       xAxis={WINDOW_AXIS}
       yAxis={{ domain: [0, peakWatts * LABEL_HEADROOM_RATIO], ticks: [] }}

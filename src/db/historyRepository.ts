@@ -47,12 +47,18 @@ async function selectRides<Ride extends { startedAt: number }>(
   connection: SqlConnection,
   columns: Columns<Ride>,
 ) {
-  const fields = Object.entries<string>(columns).map(([field, expression]) => `'${field}', ${expression}`);
   const { json } = await selectRow<{ json: string }>(
     connection,
-    `SELECT json_group_array(json_object(${fields.join(', ')})) AS json FROM sessions WHERE state = 'finished'`,
+    `SELECT json_group_array(json_array(${Object.values(columns).join(', ')})) AS json
+     FROM sessions WHERE state = 'finished'`,
   );
-  return (JSON.parse(json) as Ride[]).sort((first, second) => first.startedAt - second.startedAt);
+  const fields = Object.keys(columns);
+  const rides = (JSON.parse(json) as unknown[][]).map((values) => {
+    const ride: Record<string, unknown> = {};
+    fields.forEach((field, index) => (ride[field] = values[index]));
+    return ride as Ride;
+  });
+  return rides.sort((first, second) => first.startedAt - second.startedAt);
 }
 
 export function createHistoryRepository(queue: QueryQueue): HistoryRepository {

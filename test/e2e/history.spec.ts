@@ -52,7 +52,7 @@ test('walks the sample history', async ({ page }) => {
     await page.mouse.down();
     await page.mouse.move(x + width - 20, y + 50, { steps: 5 });
     await page.mouse.up();
-    await expect(trendChart.getByText(/^\d+ W · 9 Jan$/)).toBeVisible();
+    await expect(trendChart.getByText(/^\d+\sW · 9 Jan$/)).toBeVisible();
   });
 
   await test.step('a tap on a trend point opens its ride', async () => {

@@ -7,13 +7,13 @@ it('states a gain in watts as a percentage and a sentence', () => {
   expect(describeChange('avgWorkWatts', 448, 511)).toEqual({
     label: '+14%',
     tone: 'success',
-    sentence: 'Your last 3 rides averaged 511 W, up from 448 W in the first 3.',
+    sentence: 'Your last 3 rides averaged 511\u00a0W, up from 448\u00a0W in the first 3.',
   });
 });
 
 it('states a loss of consistency in points', () => {
   expect(describeChange('consistencyPct', 96, 88, 1)).toEqual({
-    label: '−8 pts',
+    label: '−8 pt',
     tone: 'warning',
     sentence: 'Your last ride was 88%, down from 96% in the first.',
   });
