@@ -106,7 +106,7 @@ function describeLead(caloriesAhead: number): string {
 
 export function Banner({ layout: { banner, isLandscape } }: { layout: LiveLayout }) {
   const content = useRideState(getBannerContent);
-  const { fill, title, subtitle, spokenFigure, detail, caloriesAhead = null } = content;
+  const { fill, title, subtitle, spokenFigure, detail, spokenAside, caloriesAhead = null } = content;
   useAnnouncement(content.announcement);
 
   const Body = isLandscape ? LandscapeBody : PortraitBody;
@@ -115,7 +115,7 @@ export function Banner({ layout: { banner, isLandscape } }: { layout: LiveLayout
     <BannerSurface
       size={banner}
       fill={fill}
-      spokenLabel={joinSpokenParts(title, subtitle, spokenFigure, detail, spokenLead)}
+      spokenLabel={joinSpokenParts(title, subtitle, spokenFigure, detail, spokenAside, spokenLead)}
     >
       <FadeIn key={title} style={FILL_PARENT}>
         <Body content={content} width={banner.width - 2 * PADDING_HORIZONTAL} height={banner.height} />

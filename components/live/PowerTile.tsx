@@ -11,6 +11,7 @@ import { Figure } from './Figure';
 import type { TileFrame } from './liveLayout';
 import { LiveText } from './LiveText';
 import { openScan } from './openScan';
+import { isRidePaused } from './rideStatus';
 import { describeReading, joinSpokenParts } from './spokenLabels';
 import { getContentWidth, Tile, TileLine } from './Tile';
 import { TileNote, type Note } from './TileNote';
@@ -42,7 +43,7 @@ function selectPower({ watts, targetPosition, lastRound, step, status }: RideSta
     targetPosition: status === 'active' ? targetPosition : null,
     lastRoundWatts: step?.round ? (lastRound?.avgWatts ?? null) : null,
     // Only while stopped, so that a wet hand cannot open Scan in the middle of an effort.
-    canChangeBike: status === 'paused' || status === 'autoPaused',
+    canChangeBike: isRidePaused(status),
   };
 }
 

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { useRideControls, useRideState } from '@/src/hooks/useRide';
 
 import type { LiveLayout } from './liveLayout';
+import { hasRideEnded, isRidePaused } from './rideStatus';
 
 const SHARED_PROPS = { size: 'medium', isIconFilled: true, hasFixedTextSize: true } as const;
 
@@ -17,12 +18,11 @@ export function RideControls({ layout, onEndPress }: { layout: LiveLayout; onEnd
   const hasSteps = useRideState((state) => state.mode === 'interval');
   const isSkipPending = useRideState((state) => state.skipCount !== null);
 
-  const hasEnded = status === 'saving' || status === 'idle';
+  const hasEnded = hasRideEnded(status);
   const isStepInactive = hasEnded || status === 'getReady';
-  const pauseProps =
-    status === 'paused' || status === 'autoPaused'
-      ? ({ label: 'Resume', icon: Play, variant: 'primary', onPress: resume } as const)
-      : ({ label: 'Pause', icon: Pause, variant: 'inverse', onPress: pause } as const);
+  const pauseProps = isRidePaused(status)
+    ? ({ label: 'Resume', icon: Play, variant: 'primary', onPress: resume } as const)
+    : ({ label: 'Pause', icon: Pause, variant: 'inverse', onPress: pause } as const);
   const skipProps = isSkipPending
     ? { label: 'Cancel', onPress: cancelSkip }
     : { label: 'Skip', icon: SkipForward, onPress: requestSkip };

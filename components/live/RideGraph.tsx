@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { SampleMetric } from '@/components/charts/sampleAxes';
@@ -29,15 +29,19 @@ function GraphCard({ title, note, children }: { title: string; note: string; chi
 function WindowChart({ metric, targetWatts }: { metric: SampleMetric; targetWatts?: number | null }) {
   const { samples, domainSec } = useRideGraphWindow();
   const zoneUpperBpm = useRideState((state) => state.zoneUpperBpm);
-  return (
-    <SampleChart
-      isLive
-      metric={metric}
-      samples={samples}
-      xAxis={{ domain: domainSec, ticks: [] }}
-      zoneUpperBpm={zoneUpperBpm}
-      targetWatts={targetWatts}
-    />
+  // Memoized, so that only the deferred render draws the chart.
+  return useMemo(
+    () => (
+      <SampleChart
+        isLive
+        metric={metric}
+        samples={samples}
+        xAxis={{ domain: domainSec, ticks: [] }}
+        zoneUpperBpm={zoneUpperBpm}
+        targetWatts={targetWatts}
+      />
+    ),
+    [metric, samples, domainSec, zoneUpperBpm, targetWatts],
   );
 }
 

@@ -10,6 +10,7 @@ import { formatBpmRange, getIntervalTitle, getRideTitle, MODE_LABELS } from '@/s
 
 import { NEUTRAL_FILL, type BannerContent } from './bannerTypes';
 import { describeInterval } from './intervalBannerContent';
+import { hasRideEnded, isRidePaused } from './rideStatus';
 
 /** A free ride's track fills toward each multiple of this. */
 export const CALORIE_MILESTONE = 50;
@@ -82,7 +83,6 @@ function describePause(state: RideState): BannerContent {
   return { ...paused, subtitle: getRideTitle(state), detail: 'Tap Resume to carry on' };
 }
 
-/** The screen is still visible for a moment after the ride is closed, while it fades into the next one. */
 function describeEnding(state: RideState): BannerContent {
   const subtitle = state.hasWriteFailure ? 'Not saved yet' : 'Finishing…';
   return {
@@ -96,15 +96,6 @@ function describeEnding(state: RideState): BannerContent {
 }
 
 export function getBannerContent(state: RideState): BannerContent {
-  switch (state.status) {
-    case 'getReady':
-    case 'active':
-      return describeMode(state);
-    case 'paused':
-    case 'autoPaused':
-      return describePause(state);
-    case 'saving':
-    case 'idle':
-      return describeEnding(state);
-  }
+  if (hasRideEnded(state.status)) return describeEnding(state);
+  return isRidePaused(state.status) ? describePause(state) : describeMode(state);
 }

@@ -18,6 +18,8 @@ export interface BannerContent {
   detail: string;
   /** The end of that line, next to the figure. */
   aside?: string;
+  /** Absent when `aside` only captions the figure. */
+  spokenAside?: string;
   /** Against the best attempt. Null or absent when there is no race. */
   caloriesAhead?: number | null;
   /** Screen readers say this each time that it changes. */

@@ -40,6 +40,7 @@ function describeCountdown({ stepRemainingSec, caloriesToGo }: RideState) {
     figureUnit: 'cal to go',
     spokenFigure: `${formatCount(caloriesToGo, 'calorie')} to go`,
     aside: `${timeLeft} left`,
+    spokenAside: spokenTimeLeft,
   };
 }
 
@@ -63,6 +64,7 @@ function describeStep(state: RideState, step: PlanStep, structure: WorkoutStruct
     ...round,
     detail: state.lastRound ? describeRoundResult(state.lastRound) : '',
     aside: nextStepText,
+    spokenAside: nextStepText,
   };
 }
 
@@ -94,5 +96,6 @@ export function describeInterval(
     spokenFigure: formatSpokenDuration(skipCount),
     detail: describeNextStep(state.nextStep, structure),
     aside: undefined,
+    spokenAside: undefined,
   };
 }

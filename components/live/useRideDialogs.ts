@@ -1,12 +1,13 @@
 import { useIsFocused } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useMemo, useState } from 'react';
 
-import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
 import { useDialog } from '@/src/hooks/useDialog';
 import { useRideControls, useRideState } from '@/src/hooks/useRide';
 
 import { openScan } from './openScan';
 import { buildBikeLossDialog, buildDiscardDialog, buildEndDialog } from './rideDialogs';
+import { hasRideEnded } from './rideStatus';
 
 /**
  * Shows the End confirmation and the bike loss prompt, and returns the function that asks to end the ride. Both follow
@@ -15,7 +16,7 @@ import { buildBikeLossDialog, buildDiscardDialog, buildEndDialog } from './rideD
 export function useRideDialogs(): () => void {
   const { end, discard, keepWaiting } = useRideControls();
   const isFocused = useIsFocused();
-  const hasEnded = useRideState(({ status }) => status === 'saving' || status === 'idle');
+  const status = useRideState((state) => state.status);
   const shouldOfferDiscard = useRideState((state) => state.shouldOfferDiscard);
   const isBikeLossPromptDue = useRideState((state) => state.isBikeLossPromptDue);
   const [isEndRequested, setIsEndRequested] = useState(false);
@@ -40,7 +41,10 @@ export function useRideDialogs(): () => void {
   );
 
   const dueDialog = isEndRequested ? endDialog : isBikeLossPromptDue ? bikeLossDialog : null;
-  useDialog(isFocused && !hasEnded ? dueDialog : null);
-  useAndroidBackButton(isFocused ? requestEnd : null);
+  useDialog(isFocused && !hasRideEnded(status) ? dueDialog : null);
+  // Going back asks to end the ride. A link that would close the screen is ignored.
+  usePreventRemove(status !== 'idle', ({ data }) => {
+    if (data.action.type === 'GO_BACK') requestEnd();
+  });
   return requestEnd;
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -14,9 +15,14 @@ export function useRideControls(): Omit<RideService, 'store'> {
   return useApp().rides;
 }
 
-/** The samples of the live graphs, and the seconds that the graphs span. They fill from the left, then scroll. */
+/**
+ * The samples of the live graphs, and the seconds that the graphs span: they fill from the left, then scroll.
+ * The result is deferred, so that a tile never waits for a graph.
+ */
 export function useRideGraphWindow() {
-  const samples = useRideState((state) => state.graphSamples);
-  const startSec = samples[0]?.tSec ?? 0;
-  return { samples, domainSec: [startSec, startSec + GRAPH_WINDOW_SEC - 1] as const };
+  const samples = useDeferredValue(useStore(useApp().rides.store, (state) => state.graphSamples));
+  return useMemo(() => {
+    const startSec = samples[0]?.tSec ?? 0;
+    return { samples, domainSec: [startSec, startSec + GRAPH_WINDOW_SEC - 1] as const };
+  }, [samples]);
 }
