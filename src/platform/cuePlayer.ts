@@ -18,6 +18,7 @@ const RELEASE_DELAY_MS = 2000;
 
 export function createCuePlayer(): CuePlayer {
   const players = new Map<CueKind, AudioPlayer>();
+  let preparation: Promise<void> = Promise.resolve();
   let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function loadTones(): Promise<void> {
@@ -31,11 +32,14 @@ export function createCuePlayer(): CuePlayer {
       shouldPlayInBackground: true,
       interruptionMode: 'mixWithOthers',
     });
-    // iOS can refuse to activate the audio session later, from the background.
-    await setIsAudioActiveAsync(true);
+    // iOS can refuse to activate the audio session later, from the background. It also refuses during a
+    // phone call, and then the next tone activates it.
+    await setIsAudioActiveAsync(true).catch(() => undefined);
   }
 
   async function playTone(kind: CueKind): Promise<void> {
+    // A tone that played before the mode is set would stop the rider's music.
+    await preparation;
     const player = players.get(kind);
     // A player stays at the end of its tone.
     await player?.seekTo(0);
@@ -52,7 +56,8 @@ export function createCuePlayer(): CuePlayer {
   return {
     prepare() {
       clearTimeout(releaseTimer);
-      runBestEffort(loadTones);
+      preparation = loadTones();
+      runBestEffort(() => preparation);
     },
     play: (kind) => runBestEffort(() => playTone(kind)),
     release() {

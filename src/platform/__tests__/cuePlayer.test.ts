@@ -56,7 +56,7 @@ beforeEach(() => {
   players = [];
   createAudioPlayer.mockReset().mockImplementation(createPlayerDouble);
   setAudioModeAsync.mockReset();
-  setIsAudioActiveAsync.mockReset();
+  setIsAudioActiveAsync.mockReset().mockResolvedValue(undefined);
 });
 
 it('mixes with music, in silent mode and in the background', async () => {
@@ -75,6 +75,28 @@ it('does not activate the audio session, which would stop music, when the mode i
   await prepareCuePlayer();
 
   expect(setIsAudioActiveAsync).not.toHaveBeenCalled();
+});
+
+it('holds a cue until the mode is set', async () => {
+  setAudioModeAsync.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 50)));
+  const cuePlayer = createCuePlayer();
+
+  cuePlayer.prepare();
+  cuePlayer.play('countdown');
+
+  await jest.advanceTimersByTimeAsync(49);
+  expect(getSoundCounts()).toEqual([]);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(getSoundCounts()).toEqual([1]);
+});
+
+it('plays cues in a ride that started during a phone call', async () => {
+  setIsAudioActiveAsync.mockRejectedValue(new Error('session activation failed'));
+  const cuePlayer = await prepareCuePlayer();
+
+  await playCues(cuePlayer, ['countdown']);
+
+  expect(getSoundCounts()).toEqual([1]);
 });
 
 it('plays each kind of cue on its own player', async () => {
