@@ -37,7 +37,7 @@ export function HealthPermissionPanel() {
   }
 
   return (
-    <View className="flex-row items-center gap-3 rounded-control bg-background py-2.5 pl-3 pr-2.5">
+    <View className="flex-row items-center gap-3">
       <View aria-live="polite" className="flex-1">
         <Text className={mergeClasses('font-bold text-[14px]', tone !== 'muted' && TEXT_CLASSES[tone])}>
           {title}

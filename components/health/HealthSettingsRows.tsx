@@ -27,7 +27,7 @@ export function HealthSettingsRows() {
         <View className="gap-2 pb-3">
           <HealthPermissionPanel />
           {permission?.status !== 'unavailable' && (
-            <Text variant="caption">In {storeName}, a ride’s duration includes its pauses.</Text>
+            <Text variant="caption">Duration in {storeName} includes pauses.</Text>
           )}
         </View>
       )}

@@ -49,14 +49,14 @@ export function describePermission(
       return {
         title: 'Not allowed',
         tone: 'danger',
-        detail: 'Rides are saved only in Squall.',
+        detail: 'Rides stay in Squall.',
         action: RE_REQUEST,
       };
     case 'undetermined':
       return {
         title: 'Not allowed yet',
         tone: 'muted',
-        detail: 'Squall asks when you finish a ride.',
+        detail: 'Squall asks after your next ride.',
         action: { kind: 'request', label: 'Allow' },
       };
     case 'updateRequired':

@@ -204,7 +204,7 @@ describe('in Settings', () => {
   it("says that the store's duration includes pauses", async () => {
     await renderSettings(new FakeHealthSink());
 
-    expect(screen.getByText(/duration includes its pauses/)).toBeOnTheScreen();
+    expect(screen.getByText('Duration in Apple Health includes pauses.')).toBeOnTheScreen();
   });
 
   it('names what a partial grant leaves out', async () => {
