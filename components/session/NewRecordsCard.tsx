@@ -7,12 +7,13 @@ import { Card } from '@/components/ui/Card';
 import { NumberText } from '@/components/ui/NumberText';
 import { Text } from '@/components/ui/Text';
 import type { NewRecords } from '@/src/domain/records';
-import { ON_FILL_COLOR, ZONE_FILLS } from '@/src/theme/tokens';
+import { ZONE_FILLS } from '@/src/theme/tokens';
 import { formatBestGain, formatBestParts, getBestLabel } from '@/src/utils/formatBest';
 import { formatScoreDifference, formatScoreParts } from '@/src/utils/formatScore';
 
 import { ShowAllButton } from './ShowAllButton';
 
+const GOLD_FILL = ZONE_FILLS[4];
 const COLLAPSED_RECORD_COUNT = 3;
 const TROPHY_DELAY_MS = 250;
 const TROPHY_SPRING = { damping: 7, stiffness: 160, mass: 0.6 };
@@ -42,12 +43,8 @@ function TrophyMedal() {
   useEffect(() => scale.set(withDelay(TROPHY_DELAY_MS, withSpring(1, TROPHY_SPRING))), [scale]);
   return (
     <Animated.View style={animatedStyle}>
-      <View
-        aria-hidden
-        className="h-11 w-11 items-center justify-center rounded-full"
-        style={{ backgroundColor: ZONE_FILLS[4] }}
-      >
-        <Trophy size={22} color={ON_FILL_COLOR} strokeWidth={2.2} />
+      <View aria-hidden className="h-11 w-11 items-center justify-center rounded-full bg-on-fill">
+        <Trophy size={22} color={GOLD_FILL} strokeWidth={2.2} />
       </View>
     </Animated.View>
   );
@@ -61,14 +58,19 @@ export function NewRecordsCard({ newRecords }: { newRecords: NewRecords }) {
   const isCollapsed = !isExpanded && lines.length > COLLAPSED_RECORD_COUNT + 1;
 
   return (
-    <Card className="gap-2 border-warning bg-warning-tint">
-      <View className="flex-row items-center gap-3 pb-1">
+    <Card className="gap-2 overflow-hidden" style={{ borderColor: GOLD_FILL }}>
+      <View
+        className="-mx-4 -mt-4 mb-1 flex-row items-center gap-3 px-4 py-3"
+        style={{ backgroundColor: GOLD_FILL }}
+      >
         <TrophyMedal />
         <View className="flex-1">
-          <Text variant="title" role="heading">
+          <Text variant="title" role="heading" className="text-on-fill">
             {lines.length === 1 ? 'New record' : `${lines.length} new records`}
           </Text>
-          <Text variant="caption">Better than every ride before it</Text>
+          <Text variant="caption" className="text-on-fill">
+            Better than every ride before it
+          </Text>
         </View>
       </View>
       {(isCollapsed ? lines.slice(0, COLLAPSED_RECORD_COUNT) : lines).map(({ label, value, unit, gain }) => (

@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import { useMemo } from 'react';
+import { memo, useDeferredValue } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { analyzeSession } from '@/src/domain/analysis';
@@ -49,10 +49,31 @@ function TargetCard({ detail: { session, intervals } }: { detail: SessionDetail 
   );
 }
 
+function ClosingCards({ detail }: { detail: SessionDetail }) {
+  const { session } = detail;
+  return (
+    <>
+      {session.avgHr !== null && <ZonesCard session={session} />}
+      <AnalysisSection analysis={analyzeSession(detail)} />
+      <IntervalTable detail={detail} />
+      {session.avgWatts !== null && (
+        <Notice
+          icon={Info}
+          tone="muted"
+          title="Why the console shows fewer watts"
+          message="The bike works out average watts from your average rpm. Squall averages the watts of every second, so hard efforts count in full."
+        />
+      )}
+    </>
+  );
+}
+
 /** The cards of Summary and Session Detail. */
-export function RideReport({ report: { detail, newRecords, bestOtherAttempt } }: { report: SessionReport }) {
+export const RideReport = memo(function RideReport({ report }: { report: SessionReport }) {
+  const { detail, newRecords, bestOtherAttempt } = report;
   const { session, samples, intervals } = detail;
-  const analysis = useMemo(() => analyzeSession(detail), [detail]);
+  // The closing cards start below the viewport, so the first paint does not wait for them.
+  const isPastFirstPaint = useDeferredValue(true, false);
   return (
     <>
       {session.structure && (
@@ -69,17 +90,7 @@ export function RideReport({ report: { detail, newRecords, bestOtherAttempt } }:
         intervals={intervals}
         targetWatts={session.structure?.targetWatts}
       />
-      {session.avgHr !== null && <ZonesCard session={session} />}
-      <AnalysisSection analysis={analysis} />
-      <IntervalTable detail={detail} />
-      {session.avgWatts !== null && (
-        <Notice
-          icon={Info}
-          tone="muted"
-          title="Why the console shows fewer watts"
-          message="The bike works out average watts from your average rpm. Squall averages the watts of every second, so hard efforts count in full."
-        />
-      )}
+      {isPastFirstPaint && <ClosingCards detail={detail} />}
     </>
   );
-}
+});

@@ -202,7 +202,7 @@ describe('Delete', () => {
 
     await press('Delete ride');
 
-    expect(screen.getByText(/health app, that record stays/)).toBeOnTheScreen();
+    expect(screen.getByText(/Apple Health record stays/)).toBeOnTheScreen();
   });
 
   it('keeps the ride when the rider declines', async () => {
