@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Platform } from 'react-native';
 
 import { version } from '@/package.json';
 import { buildSessionDetail } from '@/test/support/buildRecording';
@@ -8,6 +9,12 @@ import { advanceTime, press, renderApp } from '@/test/support/renderApp';
 
 function openSettings(changes = {}) {
   return renderApp({ initialUrl: '/settings', prepare: ({ app }) => app.settings.update(changes) });
+}
+
+/** The segmented control is one native view on iOS, and a row of buttons on Android. */
+function selectMiles() {
+  if (Platform.OS === 'android') fireEvent.press(screen.getByRole('button', { name: 'mi' }));
+  else fireEvent(screen.getByTestId('units'), 'change', { nativeEvent: { selectedSegmentIndex: 1 } });
 }
 
 describe('zone editor', () => {
@@ -91,7 +98,7 @@ it('shows a ride in miles after the units are switched', async () => {
   const detail = buildSessionDetail({ segments: [{ durationSec: 161, metersPerSec: 10 }] });
   await act(() => app.sessionRepository.saveFinishedSession(detail, { storedSampleCount: 0 }));
 
-  fireEvent(screen.getByTestId('units'), 'change', { nativeEvent: { selectedSegmentIndex: 1 } });
+  selectMiles();
   act(() => router.navigate(`/session/${detail.session.id}`));
   await advanceTime();
 
