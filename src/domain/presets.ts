@@ -182,7 +182,7 @@ const DEFINITIONS: readonly PresetDefinition[] = [
   },
 ];
 
-export interface PresetWorkout extends WorkoutTemplate {
+interface PresetWorkout extends WorkoutTemplate {
   /** One sentence on how to ride it. */
   guidance: string;
 }

@@ -11,7 +11,7 @@ const WORKOUT_TOPICS = ['workouts'] as const;
 const WORKOUT_AND_RIDE_TOPICS = ['workouts', 'sessions'] as const;
 const NO_TOPICS = [] as const;
 
-export interface WorkoutOverview {
+interface WorkoutOverview {
   workout: WorkoutTemplate;
   attempts: Attempts | null;
 }
