@@ -13,7 +13,7 @@ export const ZONE2_FIELDS = {
   zone2HighBpm: defineBpmField(ZONE_LIMITS.zone2Bpm, DEFAULT_RANGE.highBpm),
 };
 
-export interface Zone2FormValues extends Record<keyof typeof ZONE2_FIELDS, string> {
+interface Zone2FormValues extends Record<keyof typeof ZONE2_FIELDS, string> {
   isFollowingZones: boolean;
 }
 

@@ -25,7 +25,7 @@ export const ZONE_FIELDS = {
 /** In the order of `Settings.zoneUpperPct`. */
 const ZONE_BOUND_NAMES = ['zone1UpperPct', 'zone2UpperPct', 'zone3UpperPct', 'zone4UpperPct'] as const;
 
-export type ZoneFormValues = Record<keyof typeof ZONE_FIELDS, string>;
+type ZoneFormValues = Record<keyof typeof ZONE_FIELDS, string>;
 export type ZoneSettings = Pick<Settings, 'maxHr' | 'zoneUpperPct'>;
 
 function checkBoundsIncrease(zones: ZoneSettings, context: z.RefinementCtx): void {
