@@ -9,7 +9,7 @@ import { ScanBeacon } from './ScanBeacon';
 const MIN_STACKED_WINDOW_HEIGHT = 740;
 
 export const PROGRESS_TEXTS = {
-  searching: { title: 'Searching nearby…', message: 'Hold CONNECT on the console until it beeps.' },
+  searching: { title: 'Searching nearby…', message: 'Hold CONNECT on the bike’s console.' },
   found: { title: 'Search finished', message: 'Missing a device? See the tips below.' },
   nothingNew: { title: 'No new devices found', message: 'Try the tips below, then scan again.' },
   empty: { title: 'No devices found', message: 'Try the tips below, then scan again.' },

@@ -6,9 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { RIDE_ICONS } from '@/components/ui/rideIcons';
 import { ActionRow, Row } from '@/components/ui/Row';
 import { WorkoutProfile } from '@/components/workouts/WorkoutProfile';
+import { getPlanDurationSec } from '@/src/domain/plan';
 import type { WorkoutTemplate } from '@/src/domain/workout';
 import type { DataQuery } from '@/src/hooks/useDataQuery';
-import { describeWorkout } from '@/src/utils/describeWorkout';
+import { isDurationVariable } from '@/src/utils/describeWorkout';
+import { formatCount, formatRoundedDuration } from '@/src/utils/format';
 
 import { RideOption, type RideSelection } from './RideOption';
 
@@ -16,6 +18,16 @@ const PROFILE_HEIGHT = 32;
 
 interface LastWorkoutOptionProps extends RideSelection {
   query: DataQuery<WorkoutTemplate | null>;
+}
+
+/** `Last used · 8 rounds · 12 min` or `Last used · up to 18 min`. */
+function describeLastWorkout(workout: WorkoutTemplate): string {
+  const duration = formatRoundedDuration(getPlanDurationSec(workout));
+  return [
+    'Last used',
+    ...(workout.rounds > 1 ? [formatCount(workout.rounds, 'round')] : []),
+    isDurationVariable(workout) ? `up to ${duration}` : duration,
+  ].join(' · ');
 }
 
 export function LastWorkoutOption({ query, ...selection }: LastWorkoutOptionProps) {
@@ -52,7 +64,7 @@ export function LastWorkoutOption({ query, ...selection }: LastWorkoutOptionProp
       {...selection}
       mode="interval"
       title={workout.name}
-      subtitle={`Last used · ${describeWorkout(workout)}`}
+      subtitle={describeLastWorkout(workout)}
       drawing={<WorkoutProfile structure={workout} height={PROFILE_HEIGHT} />}
     />
   );

@@ -129,6 +129,12 @@ describe('Train', () => {
     expect(screen.queryByText(/needs heart rate|Assumes/)).toBeNull();
   });
 
+  it('shows the rounds and duration of the last used workout', async () => {
+    await renderApp({ prepare: rideCustomWorkout });
+
+    expect(screen.getByText('Last used · 2 rounds · 30 s')).toBeOnTheScreen();
+  });
+
   it('starts the last used workout', async () => {
     const { app } = await renderApp({ prepare: rideCustomWorkout });
 
