@@ -27,7 +27,7 @@ function Figure({ label, value, unit, spokenValue = unit ? `${value} ${unit}` : 
   return (
     <View accessible role="group" aria-label={`${label}, ${spokenValue}`} className="gap-0.5">
       <Text variant="label">{label}</Text>
-      <NumberText value={value} unit={unit} size={24} />
+      <NumberText value={value} unit={unit} size={21} />
     </View>
   );
 }

@@ -27,7 +27,7 @@ function showOffer(ride: InterruptedRide, actions: PromptActions): void {
     tone: 'warning',
     title: 'Ride interrupted',
     message: ride.canContinue
-      ? 'Squall closed during your ride. Pick up where you left off, or save it and see the summary.'
+      ? 'Squall closed during your ride. Carry on, or save it and see the summary.'
       : 'Squall closed during your ride. You can still save it and see the summary.',
     content: <InterruptedRideCard ride={ride} />,
     requiresChoice: true,
@@ -66,7 +66,7 @@ function showDiscardConfirmation(ride: InterruptedRide, actions: PromptActions):
     icon: Trash,
     tone: 'danger',
     title: 'Discard this ride?',
-    message: 'It won’t appear in History, and this can’t be undone.',
+    message: 'It won’t appear in History. You can’t get it back afterwards.',
     content: <InterruptedRideCard ride={ride} />,
     onDismiss: returnToOffer,
     actions: [

@@ -36,25 +36,21 @@ export interface RecordingRepository {
 }
 
 /** Resolves to the row's key. */
-async function upsertUnfinishedSession(connection: SqlConnection, { setup, state }: RideProgress) {
-  const [row] = await connection.selectRows<{ key: number; state: string }>(
-    'SELECT key, state FROM sessions WHERE id = ?',
-    [setup.id],
-  );
-  if (!row) return insertSession(connection, setup, state);
-  if (row.state !== state)
-    await connection.run('UPDATE sessions SET state = ? WHERE key = ?', [state, row.key]);
-  return row.key;
-}
+async function upsertUnfinishedSession(
+  connection: SqlConnection,
+  { setup, state }: RideProgress,
+): Promise<number> {
+  const { changeCount } = await connection.run('UPDATE sessions SET state = ? WHERE id = ?', [
+    state,
+    setup.id,
+  ]);
+  if (changeCount === 0) await insertRows(connection, 'sessions', [{ ...convertSetupToRow(setup), state }]);
 
-async function insertSession(connection: SqlConnection, setup: SessionSetup, state: RideProgress['state']) {
-  const row = { ...convertSetupToRow(setup), state };
-  const columns = Object.keys(row);
-  const { lastInsertRowId } = await connection.run(
-    `INSERT INTO sessions (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})`,
-    Object.values(row),
-  );
-  return lastInsertRowId;
+  const [row] = await connection.selectRows<{ key: number }>('SELECT key FROM sessions WHERE id = ?', [
+    setup.id,
+  ]);
+  if (!row) throw new Error(`sessions has no row with id ${setup.id} after its insert`);
+  return row.key;
 }
 
 export function createRecordingRepository(queue: QueryQueue): RecordingRepository {
@@ -76,9 +72,10 @@ export function createRecordingRepository(queue: QueryQueue): RecordingRepositor
            WHERE state IN ('active', 'paused') ORDER BY started_at DESC LIMIT 1`,
         );
         if (!row) return null;
-        const { checkpoint, writtenAt }: Pick<StoredRide, 'checkpoint' | 'writtenAt'> = JSON.parse(
-          row.content,
-        );
+        const { checkpoint, writtenAt } = JSON.parse(row.content) as Pick<
+          StoredRide,
+          'checkpoint' | 'writtenAt'
+        >;
         const samples = await selectSamples(connection, row.key);
         return { setup: convertRowToSetup(row), samples, checkpoint, writtenAt };
       }),

@@ -7,7 +7,7 @@ import type { RideCue } from '@/src/services/ride/rideState';
 import { buildStructure } from './buildRecording';
 import { launchTestApp, type TestAppOptions } from './launchTestApp';
 
-export const GET_READY_MS = 5000;
+const GET_READY_SEC = 5;
 
 interface Effort {
   watts?: number;
@@ -74,7 +74,7 @@ export async function launchRideRig({
   /** Resolves when "Get ready" is over. */
   async function startWorkout(workoutOverrides?: Partial<WorkoutTemplate>): Promise<void> {
     rides.startRide({ mode: 'interval', workout: buildWorkout(workoutOverrides) });
-    await pedal(GET_READY_MS / 1000, STOPPED);
+    await pedal(GET_READY_SEC, STOPPED);
   }
 
   async function getSavedRide(sessionId?: string | null) {
@@ -130,4 +130,12 @@ export async function launchRideRig({
     countRows,
     ...actions,
   };
+}
+
+export type RideRig = Awaited<ReturnType<typeof launchRideRig>>;
+
+export async function startFreeRide(): Promise<RideRig> {
+  const rig = await launchRideRig();
+  rig.rides.startRide({ mode: 'free' });
+  return rig;
 }

@@ -22,7 +22,10 @@ it('adds a sleep in the background once', () => {
 it('adds up sleeps that are each shorter than the tolerance', () => {
   const { clock, getNowMs } = createClocks({ isForeground: false });
 
-  const times = [1, 2, 3].map(() => (clock.shiftWallClock(100), getNowMs()));
+  const times = [1, 2, 3].map(() => {
+    clock.shiftWallClock(100);
+    return getNowMs();
+  });
 
   expect(times).toEqual([0, 0, 300]);
 });

@@ -1,8 +1,6 @@
-import { buildWorkout, launchRideRig } from '@/test/support/launchRideRig';
+import { buildWorkout, launchRideRig, type RideRig } from '@/test/support/launchRideRig';
 
-type Rig = Awaited<ReturnType<typeof launchRideRig>>;
-
-function describeCues(rig: Rig, sinceSec = 0) {
+function describeCues(rig: RideRig, sinceSec = 0) {
   return rig.cues
     .filter(({ activeTimeSec }) => activeTimeSec >= sinceSec)
     .map(({ activeTimeSec, kind }) => `${activeTimeSec} ${kind}`);

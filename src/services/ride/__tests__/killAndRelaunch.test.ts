@@ -2,15 +2,13 @@ import fc from 'fast-check';
 
 import { NodeDatabase } from '@/dev/NodeDatabase';
 import { FakeHealthSink } from '@/test/support/FakeHealthSink';
-import { launchRideRig } from '@/test/support/launchRideRig';
-
-type Rig = Awaited<ReturnType<typeof launchRideRig>>;
+import { launchRideRig, type RideRig } from '@/test/support/launchRideRig';
 
 const MAX_LOST_SEC = 3;
 const RIDE_SEC = 48;
 
 /** What happens at the start of each second of the ride, pauses included. */
-const SCRIPT: Record<number, (rig: Rig) => void> = {
+const SCRIPT: Record<number, (rig: RideRig) => void> = {
   9: (rig) => rig.rides.pause(),
   14: (rig) => rig.rides.resume(),
   19: (rig) => rig.bike.setAvailable(false),

@@ -1,12 +1,4 @@
-import { buildWorkout, launchRideRig } from '@/test/support/launchRideRig';
-
-type Rig = Awaited<ReturnType<typeof launchRideRig>>;
-
-async function startFreeRide() {
-  const rig = await launchRideRig();
-  rig.rides.startRide({ mode: 'free' });
-  return rig;
-}
+import { buildWorkout, launchRideRig, startFreeRide, type RideRig } from '@/test/support/launchRideRig';
 
 describe('Start and End', () => {
   it('ignores a second Start', async () => {
@@ -171,11 +163,17 @@ describe("the phone's resources", () => {
     });
   });
 
-  it.each<[string, (rig: Rig) => unknown]>([
+  it.each<[string, (rig: RideRig) => unknown]>([
     ['End', (rig) => rig.rides.end()],
     ['Discard', (rig) => rig.rides.discard()],
     ['the last step', (rig) => rig.pedal(90)],
-    ['the idle timeout', (rig) => (rig.rides.pause(), rig.clock.advanceWithoutTimers(3 * 60 * 60 * 1000))],
+    [
+      'the idle timeout',
+      (rig) => {
+        rig.rides.pause();
+        rig.clock.advanceWithoutTimers(3 * 60 * 60 * 1000);
+      },
+    ],
     ['stop', (rig) => rig.app.stop()],
   ])('are released by %s', async (_, exitRide) => {
     const rig = await launchRideRig();

@@ -1,12 +1,6 @@
-import { launchRideRig } from '@/test/support/launchRideRig';
+import { launchRideRig, startFreeRide } from '@/test/support/launchRideRig';
 
 const DISK_FULL = new Error('database or disk is full');
-
-async function startFreeRide() {
-  const rig = await launchRideRig();
-  rig.rides.startRide({ mode: 'free' });
-  return rig;
-}
 
 describe('batched writes', () => {
   it('stores samples every 2 s', async () => {

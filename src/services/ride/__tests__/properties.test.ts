@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 
 import { getSum } from '@/src/domain/statistics';
-import { launchRideRig, STOPPED } from '@/test/support/launchRideRig';
+import { launchRideRig, STOPPED, type RideRig } from '@/test/support/launchRideRig';
 
-type Rig = Awaited<ReturnType<typeof launchRideRig>>;
-type Action = (rig: Rig) => unknown;
+type Action = (rig: RideRig) => unknown;
 
 const RUN_OPTIONS = { numRuns: 30 };
 
@@ -77,7 +76,7 @@ const actionArbitrary = fc.oneof(
 const actionsArbitrary = fc.array(actionArbitrary, { minLength: 10, maxLength: 40, size: 'max' });
 
 /** Rides a workout, or a free ride when `workout` is null, through `actions`. */
-async function runRide(workout: Parameters<Rig['startWorkout']>[0] | null, actions: readonly Action[]) {
+async function runRide(workout: Parameters<RideRig['startWorkout']>[0] | null, actions: readonly Action[]) {
   const rig = await launchRideRig();
   if (workout) await rig.startWorkout(workout);
   else rig.rides.startRide({ mode: 'free' });

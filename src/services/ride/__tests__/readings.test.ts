@@ -1,12 +1,6 @@
 import { encodeEchoBikePacket } from '@/dev/bluetooth/packetEncoders';
 import { FITNESS_MACHINE_SERVICE } from '@/src/bluetooth/gatt';
-import { buildWorkout, launchRideRig, STOPPED } from '@/test/support/launchRideRig';
-
-async function startFreeRide() {
-  const rig = await launchRideRig();
-  rig.rides.startRide({ mode: 'free' });
-  return rig;
-}
+import { buildWorkout, launchRideRig, startFreeRide, STOPPED } from '@/test/support/launchRideRig';
 
 describe('samples', () => {
   it('takes one a second from the latest readings, with cumulative counters', async () => {

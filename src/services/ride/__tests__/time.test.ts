@@ -1,12 +1,6 @@
-import { launchRideRig, STOPPED } from '@/test/support/launchRideRig';
+import { launchRideRig, startFreeRide, STOPPED, type RideRig } from '@/test/support/launchRideRig';
 
 const HOUR_MS = 60 * 60 * 1000;
-
-async function startFreeRide() {
-  const rig = await launchRideRig();
-  rig.rides.startRide({ mode: 'free' });
-  return rig;
-}
 
 describe('pauses', () => {
   it('stores the position and length of a pause, and no sample during it', async () => {
@@ -118,7 +112,7 @@ describe('auto-pause', () => {
 });
 
 describe('two hours without pedalling', () => {
-  async function skipTime(rig: Awaited<ReturnType<typeof launchRideRig>>, durationMs: number) {
+  async function skipTime(rig: RideRig, durationMs: number) {
     rig.clock.advanceWithoutTimers(durationMs);
     await rig.clock.advance(0);
   }
