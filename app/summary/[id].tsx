@@ -1,4 +1,4 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { ShareRideButton } from '@/components/data/ShareRideButton';
@@ -10,14 +10,12 @@ import { useConfirmDelete } from '@/components/session/useConfirmDelete';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
 import { useSessionReport } from '@/src/hooks/useSessionDetail';
 
 export default function SummaryScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useSessionReport(id);
   const { confirmDelete, isDeleting } = useConfirmDelete(id, openHistory);
-  useAndroidBackButton(useIsFocused() ? openHistory : null);
   const isNotFound = query.status === 'ready' && query.data === null;
 
   const footer = (
