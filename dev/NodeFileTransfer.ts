@@ -15,7 +15,7 @@ import { join } from 'node:path';
 
 import type { FileStart, FileTransfer, FileType, PickedFile } from '@/src/services/transfer/fileTransfer';
 
-export interface SharedFile {
+interface SharedFile {
   fileName: string;
   fileType: FileType;
   filePath: string;

@@ -2,7 +2,8 @@ import Archive from 'lucide-react-native/icons/archive';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
 import { useShowToast } from '@/src/hooks/useToast';
 import { useBackupStatus, useTransfer, useTransferActivity } from '@/src/hooks/useTransfer';
 import { formatCount } from '@/src/utils/format';
@@ -26,12 +27,14 @@ export function BackupReminder() {
 
   if (query.status !== 'ready' || !query.data.isReminderDue) return null;
   return (
-    <Notice
-      icon={Archive}
-      tone="warning"
-      title={`${formatCount(query.data.ridesSinceBackupCount, 'ride')} not backed up`}
-      message="They’re only on this phone. Save a backup somewhere else to keep them safe."
-    >
+    <Card className="gap-3">
+      <Row
+        icon={Archive}
+        tone="warning"
+        title={`${formatCount(query.data.ridesSinceBackupCount, 'ride')} not backed up`}
+        subtitle="They’re only on this phone. Keep a copy somewhere else."
+        className="py-0"
+      />
       <View className="flex-row gap-2.5">
         <Button
           label="Not now"
@@ -42,13 +45,12 @@ export function BackupReminder() {
         />
         <Button
           label={isBackingUp ? ACTIVITY_LABELS.backingUp : 'Back up now'}
-          variant="inverse"
           size="small"
           className="flex-1"
           isBusy={isBackingUp}
           onPress={startBackup}
         />
       </View>
-    </Notice>
+    </Card>
   );
 }

@@ -40,6 +40,7 @@ export function DataSection() {
       <RowGroup>
         <TransferRow
           icon={Archive}
+          tone="info"
           title="Back up"
           subtitle={lastBackupText}
           activities={['backingUp']}
@@ -47,6 +48,7 @@ export function DataSection() {
         />
         <TransferRow
           icon={ArchiveRestore}
+          tone="info"
           title="Restore"
           subtitle="Add rides from a backup file"
           activities={['readingBackup', 'restoring']}
@@ -54,6 +56,7 @@ export function DataSection() {
         />
         <TransferRow
           icon={Sheet}
+          tone="success"
           title="Export history"
           subtitle="A CSV file for spreadsheets"
           activities={['exportingHistory']}

@@ -71,7 +71,7 @@ export function RestorePreview({
       </View>
       <ToggleRow
         title="Replace my settings"
-        subtitle="Zones, units, cues and health sync"
+        subtitle="Zones, units, cues and health"
         className="border-t border-border pb-0"
         isOn={shouldReplaceSettings}
         onChange={onChangeReplaceSettings}

@@ -60,7 +60,7 @@ export function useRestore(): () => void {
 
     return {
       icon: ArchiveRestore,
-      tone: 'primary',
+      tone: 'info',
       title: 'Restore this backup?',
       content: (
         <RestorePreview

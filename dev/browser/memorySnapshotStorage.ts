@@ -1,4 +1,5 @@
 import { backupDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
 import type { SnapshotStorage } from '@/src/db/database';
 
 import type { MemoryFiles } from './memoryFiles';
@@ -19,27 +20,24 @@ async function withDeserializedDatabase<Result>(
 export function createMemorySnapshotStorage(
   getHandle: () => SQLiteDatabase,
   files: MemoryFiles,
-): SnapshotStorage {
-  const detachSnapshot = () => getHandle().execAsync('DETACH DATABASE snapshot');
-
+): Omit<SnapshotStorage, 'detachSnapshot'> {
   return {
-    detachSnapshot,
     async exportSnapshot(schemaName, filePath) {
       await withDeserializedDatabase(await getHandle().serializeAsync(schemaName), async (copy) => {
         await copy.execAsync('PRAGMA temp_store = MEMORY; VACUUM');
         files.set(filePath, await copy.serializeAsync());
       });
     },
-    async attachSnapshot(filePath) {
-      await getHandle().execAsync("ATTACH DATABASE ':memory:' AS snapshot");
-      try {
-        await withDeserializedDatabase(files.read(filePath), (sourceDatabase) =>
-          backupDatabaseAsync({ sourceDatabase, destDatabase: getHandle(), destDatabaseName: 'snapshot' }),
-        );
-      } catch (error) {
-        await detachSnapshot();
-        throw error;
-      }
-    },
+    attachSnapshot: async (filePath) =>
+      withDeserializedDatabase(files.read(filePath), async (sourceDatabase) => {
+        // Rejects a malformed schema first, as ATTACH does for a file. Once attached, it would fail even DETACH.
+        await sourceDatabase.execAsync('SELECT 1 FROM sqlite_schema');
+        await getHandle().execAsync("ATTACH DATABASE ':memory:' AS snapshot");
+        await backupDatabaseAsync({
+          sourceDatabase,
+          destDatabase: getHandle(),
+          destDatabaseName: 'snapshot',
+        });
+      }),
   };
 }

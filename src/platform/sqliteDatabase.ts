@@ -5,7 +5,7 @@ import { createFileSnapshotStorage } from '@/src/db/fileSnapshotStorage';
 
 const DATABASE_NAME = 'squall.db';
 
-export interface SqliteDatabase extends DatabaseAdapter {
+interface SqliteDatabase extends DatabaseAdapter {
   getHandle(): SQLiteDatabase;
 }
 
