@@ -30,7 +30,7 @@ function ValueCell({ text, colorClass }: { text: string; colorClass: string }) {
       adjustsFontSizeToFit
       value={text}
       size={text.length > MAX_SHORT_VALUE_LENGTH ? LONG_VALUE_SIZE : VALUE_SIZE}
-      className={`flex-[2.2] text-right ${colorClass}`}
+      className={`flex-[2.05] text-right ${colorClass}`}
     />
   );
 }
@@ -40,19 +40,19 @@ export function ComparisonTable(pair: ComparedPair) {
   return (
     <Card className="pb-0.5">
       <View aria-hidden className="flex-row items-end pb-2.5">
-        <View className="flex-[3.3]" />
+        <View className="flex-[3.2]" />
         {[pair.later, pair.earlier].map(({ name, color }) => (
           <Text
             key={color}
             variant="label"
             maxFontSizeMultiplier={1.1}
-            className="flex-[2.2] text-right tracking-[0.3px]"
+            className="flex-[2.05] text-right tracking-[0.3px]"
             style={{ color }}
           >
             {name}
           </Text>
         ))}
-        <View className="flex-[2.4]" />
+        <View className="flex-[2.6]" />
       </View>
       {rows.map((row) => (
         <View
@@ -62,12 +62,12 @@ export function ComparisonTable(pair: ComparedPair) {
           aria-label={describeRow(row, pair)}
           className="min-h-11 flex-row items-center border-t border-border py-1.5"
         >
-          <Text variant="caption" className="flex-[3.3] font-bold text-foreground">
+          <Text variant="caption" className="flex-[3.2] font-bold text-foreground">
             {row.label}
           </Text>
           <ValueCell text={row.laterText} colorClass="text-foreground" />
           <ValueCell text={row.earlierText} colorClass="text-muted" />
-          <View className="flex-[2.4] flex-row justify-end">
+          <View className="flex-[2.6] flex-row justify-end">
             {row.difference && <Badge label={row.difference.text} tone={row.difference.tone} />}
           </View>
         </View>

@@ -76,7 +76,7 @@ export function RideRow(props: RideRowProps) {
       )}
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="heading" numberOfLines={3} className="shrink">
+          <Text variant="heading" className="shrink">
             {getRideTitle(ride)}
           </Text>
           {hasRecord && (

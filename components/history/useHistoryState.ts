@@ -28,10 +28,11 @@ export function useHistoryState(rides: readonly ListedRide[]) {
   });
   const updateState = (changes: Partial<HistoryState>) => setState((current) => ({ ...current, ...changes }));
 
-  // A ride that was just saved must not be hidden by an earlier choice.
+  // A ride that was just saved must not be hidden by an earlier choice. The first rides to load keep the view.
   const latestRideMs = rides[0]?.startedAt ?? 0;
   if (latestRideMs > state.latestRideMs) {
-    updateState({ view: 'sessions', workoutKey: null, selectedIds: null, latestRideMs });
+    const view = state.latestRideMs === 0 ? state.view : 'sessions';
+    updateState({ view, workoutKey: null, selectedIds: null, latestRideMs });
   }
 
   const filters = useMemo(() => listWorkoutFilters(rides), [rides]);

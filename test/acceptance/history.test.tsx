@@ -161,6 +161,15 @@ describe('Sessions', () => {
   });
 });
 
+it('stays on Trends when the first rides arrive', async () => {
+  const { app } = await renderWithRides([]);
+  await press('Trends', 'tab');
+
+  await applyChange(() => storeRides(app, [freeRide]));
+
+  expect(screen.getByLabelText('Average watts chart of 1 ride')).toBeOnTheScreen();
+});
+
 describe('choosing two rides', () => {
   async function chooseRides(...rows: RegExp[]) {
     const testApp = await renderWithRides([recentFinisher, olderFinisher, freeRide]);

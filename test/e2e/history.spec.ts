@@ -23,7 +23,7 @@ test('walks the sample history', async ({ page }) => {
 
   await test.step('a row opens Session Detail', async () => {
     await selectFilter(page, 'Tabata 20/10');
-    await page.getByRole('button', { name: /^Tabata 20\/10, Sat 9 Jan/ }).click();
+    await page.getByRole('button', { name: /^Tabata 20\/10, Yesterday/ }).click();
     await expect(page).toHaveURL(new RegExp(`/session/${tabataIds[0]}`));
   });
 
