@@ -2,7 +2,7 @@ import { isGoalReached } from '@/src/domain/score';
 import type { Interval, Session } from '@/src/domain/session';
 import type { Tone } from '@/src/theme/tokens';
 
-export interface IntervalOutcome {
+interface IntervalOutcome {
   label: string;
   tone: Tone;
 }

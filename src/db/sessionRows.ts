@@ -179,7 +179,7 @@ export function convertSessionToRow(session: Session): SessionRow {
   };
 }
 
-export function convertRowToScore(
+function convertRowToScore(
   row: Pick<SessionRow, 'score_kind' | 'score_value' | 'score_tiebreak'>,
 ): Score | null {
   const { score_kind: kind, score_value: value, score_tiebreak: tiebreak } = row;

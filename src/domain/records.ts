@@ -11,7 +11,7 @@ interface RecordHolder {
 
 export interface BestRecord extends Best, RecordHolder {}
 
-export interface ScoreRecord extends RecordHolder {
+interface ScoreRecord extends RecordHolder {
   score: Score;
 }
 

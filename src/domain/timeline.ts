@@ -10,7 +10,7 @@ export interface ActiveSpan extends SampleRange {
 }
 
 /** A `SessionDetail` is one. `pauses` is ordered by `atSec`. */
-export interface Timeline {
+interface Timeline {
   session: { startedAt: number; activeSec: number };
   pauses: readonly Pause[];
 }

@@ -15,7 +15,7 @@ import type { WorkoutStructure } from '@/src/domain/workout';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Records are derived from the stored rides on each call, so deleting a ride restores the previous record. */
-export interface RecordsService {
+interface RecordsService {
   /** Null when no ranked attempt is comparable with `structure`. */
   getAttempts(structure: WorkoutStructure): Promise<Attempts | null>;
   /** The best comparable attempt other than `session`, earlier or later. */

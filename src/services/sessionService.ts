@@ -3,7 +3,7 @@ import type { SessionDetail } from '@/src/domain/session';
 
 import type { DataChanges } from './dataChanges';
 
-export interface SessionService {
+interface SessionService {
   /** Null unless a finished ride has this id. */
   getSessionDetail(id: string): Promise<SessionDetail | null>;
   /** Leaves the ride's record in the health store. */

@@ -67,6 +67,10 @@ test('session detail with a target and a gap', async ({ page }) => {
   await openWithRides(page, '/session/dropout', [rides.targetRideWithDropout]);
   await captureState(page, 'session-gaps', FULL_HEIGHT);
 
+  await page.getByRole('img', { name: /^Power graph/ }).click({ position: { x: 80, y: 70 } });
+  await expect(page.getByText(/^\d+ W · \d+:\d\d$/)).toBeVisible();
+  await captureState(page, 'session-graph-reading');
+
   await page.getByRole('button', { name: /^Work 3/ }).click();
   await expect(page.getByText('No power data')).toBeVisible();
   await captureState(page, 'interval-no-data');
@@ -76,6 +80,10 @@ test('session detail with 102 intervals', async ({ page }) => {
   await openWithRides(page, '/session/fifty', [rides.fiftyRoundRide]);
 
   await captureState(page, 'session-102-intervals', FULL_HEIGHT);
+
+  await pressButton(page, 'Show all 102 intervals');
+  await page.getByText('Why the console shows fewer watts').scrollIntoViewIfNeeded();
+  await captureState(page, 'session-102-intervals-end');
 });
 
 test('session detail not found, loading and failed', async ({ page }) => {
