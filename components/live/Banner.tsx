@@ -23,8 +23,8 @@ const FILL_PARENT = { flex: 1, paddingHorizontal: PADDING_HORIZONTAL };
 const PORTRAIT_SIZES = { title: 0.27, figure: 0.62 };
 const LANDSCAPE_SIZES = { title: 0.44, figure: 0.9 };
 
-/** Shares of the banner's content width. A heading with an icon is the main message, so it gets more. */
-const PORTRAIT_HEADING_WIDTHS = { plain: 0.49, withIcon: 0.56 };
+/** Shares of the banner's content width. */
+const PORTRAIT_HEADING_WIDTHS = { normal: 0.49, wide: 0.58 };
 const LANDSCAPE_WIDTHS = { heading: 0.24, figure: 0.21 };
 
 interface BannerBodyProps extends Size {
@@ -55,7 +55,7 @@ function BannerFigure({
 }
 
 function PortraitBody({ content, width, height }: BannerBodyProps) {
-  const headingWidth = width * PORTRAIT_HEADING_WIDTHS[content.icon ? 'withIcon' : 'plain'];
+  const headingWidth = width * PORTRAIT_HEADING_WIDTHS[content.hasWideHeading ? 'wide' : 'normal'];
   return (
     <View className="flex-1 pb-3 pt-1.5">
       <View className="flex-1 justify-center">

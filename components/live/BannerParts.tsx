@@ -10,7 +10,7 @@ import { fitTextSize, type FitLimits } from './textFit';
 const ICON_SIZE_RATIO = 0.8;
 const SUBTITLE_SIZE_RATIO = 0.5;
 /** Kept free between the heading and whatever is beside it. */
-const HEADING_MARGIN = 8;
+const HEADING_MARGIN = 10;
 const MIN_DETAIL_SIZE = 10;
 const MAX_DETAIL_SIZE = 14;
 /** The gaps of the detail line and the padding of the race chip. */

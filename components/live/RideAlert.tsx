@@ -68,7 +68,7 @@ export function WriteFailureAlert() {
       icon={HardDrive}
       fill={ZONE_FILLS[5]}
       title="Can’t save to this phone"
-      message="Nothing is lost while Squall stays open. Free up some storage."
+      message="Nothing is lost yet. Keep Squall open and free up storage."
       actionLabel="Retry"
       onPress={retryWrite}
     />

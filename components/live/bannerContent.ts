@@ -42,14 +42,15 @@ function describeFreeRide({ elapsedSec, calories, maxWatts }: RideState): Banner
 }
 
 function describeZone2({ zone2Position, zone2Range, timeInZone2Sec, hasHrSource }: RideState): BannerContent {
-  const timeInZone = {
+  const common = {
     figure: formatDuration(timeInZone2Sec),
     spokenFigure: `${formatSpokenDuration(timeInZone2Sec)} in zone`,
     aside: 'Time in zone',
+    hasWideHeading: true,
   };
   if (zone2Position === null) {
     return {
-      ...timeInZone,
+      ...common,
       fill: NEUTRAL_FILL,
       icon: TriangleAlert,
       title: MODE_LABELS.zone2,
@@ -60,7 +61,7 @@ function describeZone2({ zone2Position, zone2Range, timeInZone2Sec, hasHrSource 
   }
   const zoneState = ZONE2_STATES[zone2Position];
   return {
-    ...timeInZone,
+    ...common,
     ...zoneState,
     subtitle: `${formatBpmRange(zone2Range)} bpm`,
     announcement: `${zoneState.title}. ${zoneState.detail}`,

@@ -11,6 +11,8 @@ export interface BannerContent {
   icon?: LucideIcon;
   title: string;
   subtitle: string;
+  /** True when the title needs the room more than the figure does. */
+  hasWideHeading?: boolean;
   figure: string;
   figureUnit?: string;
   spokenFigure: string;

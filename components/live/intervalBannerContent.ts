@@ -78,6 +78,7 @@ export function describeInterval(
     return {
       fill: NEUTRAL_FILL,
       title: 'Get ready',
+      hasWideHeading: true,
       subtitle: describeNextStep(step, structure),
       figure: String(getReadyCount),
       spokenFigure: formatSpokenDuration(getReadyCount),
