@@ -60,11 +60,16 @@ export function ToggleRow({ isOn, onChange, ...props }: ToggleRowProps) {
   const track = (
     <View
       className={mergeClasses(
-        'h-8 w-[52px] rounded-full p-[3px]',
-        isOn ? 'items-end bg-primary' : 'bg-muted',
+        'h-8 w-[52px] justify-center rounded-full',
+        isOn ? 'items-end bg-primary px-[3px]' : 'bg-border px-[5px]',
       )}
     >
-      <View className="h-[26px] w-[26px] rounded-full bg-white" />
+      <View
+        className={mergeClasses(
+          'rounded-full',
+          isOn ? 'h-[26px] w-[26px] bg-white' : 'h-[22px] w-[22px] bg-muted',
+        )}
+      />
     </View>
   );
   return (
