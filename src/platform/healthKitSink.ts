@@ -20,6 +20,7 @@ import {
   type HealthPoint,
   type HealthSink,
   type HealthWorkout,
+  type SaveOptions,
 } from '@/src/services/health/healthSink';
 
 const TYPES = {
@@ -33,7 +34,7 @@ const TYPES = {
 
 const HEALTH_APP_URL = 'x-apple-health://';
 
-/** `HKError.errorNoData`. The library reports an error only as its description. */
+/** `HKError.errorNoData`. The library reports an error only as `NSError.description`, which has the code. */
 const NO_DATA_ERROR = /\bCode=11\b/;
 
 /** Power and cadence exist from iOS 17. */
@@ -95,7 +96,7 @@ async function deleteSessionObjects(kind: HealthDataKind, sessionId: string): Pr
   }
 }
 
-async function saveWorkout(workout: HealthWorkout): Promise<string> {
+async function saveWorkout(workout: HealthWorkout, { isRetry }: SaveOptions): Promise<string> {
   const { sessionId } = workout;
   // A filter without a value would delete every ride.
   if (!sessionId) throw new Error('workout.sessionId must not be empty');
@@ -104,7 +105,7 @@ async function saveWorkout(workout: HealthWorkout): Promise<string> {
   const kinds = getAvailableKinds().filter(isAuthorized);
   // An earlier attempt may have stored any part of the ride. A sync identifier cannot replace it: the
   // library copies the workout's metadata to every sample, and the samples would replace each other.
-  for (const kind of kinds) await deleteSessionObjects(kind, sessionId);
+  if (isRetry) for (const kind of kinds) await deleteSessionObjects(kind, sessionId);
 
   const { uuid } = await saveWorkoutSample(
     WorkoutActivityType.cycling,

@@ -24,6 +24,8 @@ jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 /** Two minutes: 30 kcal and 1,200 m. */
 const workout = buildHealthWorkout(buildSessionDetail({ segments: [{ durationSec: 120, hr: 140 }] }));
 const sink = createHealthKitSink();
+const FIRST_SAVE = { isRetry: false };
+const RETRY = { isRetry: true };
 
 function getQuantities(type) {
   return healthKit.getObjects(type).map((object) => object.quantity);
@@ -76,7 +78,7 @@ describe('saveWorkout with every type allowed', () => {
   beforeEach(sink.requestPermission);
 
   it('stores an indoor cycling workout with the totals and resolves to its uuid', async () => {
-    const uuid = await sink.saveWorkout(workout);
+    const uuid = await sink.saveWorkout(workout, FIRST_SAVE);
 
     expect(healthKit.getObjects(WORKOUT_TYPE)).toMatchObject([
       {
@@ -92,7 +94,7 @@ describe('saveWorkout with every type allowed', () => {
   });
 
   it('stores energy and distance samples that sum to the totals', async () => {
-    await sink.saveWorkout(workout);
+    await sink.saveWorkout(workout, FIRST_SAVE);
 
     expect(getSum(getQuantities(ENERGY_TYPE))).toBe(30);
     expect(getSum(getQuantities(DISTANCE_TYPE))).toBe(1200);
@@ -103,50 +105,64 @@ describe('saveWorkout with every type allowed', () => {
     [POWER_TYPE, 200],
     [CADENCE_TYPE, 60],
   ])('stores one %s sample a second', async (type, expectedQuantity) => {
-    await sink.saveWorkout(workout);
+    await sink.saveWorkout(workout, FIRST_SAVE);
 
     expect(getQuantities(type)).toEqual(new Array(120).fill(expectedQuantity));
   });
 
   it('duplicates nothing when a saved ride is saved again', async () => {
-    await sink.saveWorkout(workout);
+    await sink.saveWorkout(workout, FIRST_SAVE);
     const objectCount = healthKit.objects.length;
 
-    await sink.saveWorkout(workout);
+    await sink.saveWorkout(workout, RETRY);
 
     expect(healthKit.objects).toHaveLength(objectCount);
   });
 
   it('replaces the workout that a half-finished save left behind', async () => {
     healthKit.isSampleWriteFailing = true;
-    await expect(sink.saveWorkout(workout)).rejects.toThrow('Transaction failure');
+    await expect(sink.saveWorkout(workout, FIRST_SAVE)).rejects.toThrow('Transaction failure');
     healthKit.isSampleWriteFailing = false;
 
-    await sink.saveWorkout(workout);
+    await sink.saveWorkout(workout, RETRY);
 
     expect(healthKit.getObjects(WORKOUT_TYPE)).toHaveLength(1);
     expect(healthKit.getObjects(HEART_RATE_TYPE)).toHaveLength(120);
   });
 
   it('leaves other rides in the store', async () => {
-    await sink.saveWorkout(workout);
+    await sink.saveWorkout(workout, FIRST_SAVE);
 
-    await sink.saveWorkout({ ...workout, sessionId: 'ride-2' });
+    await sink.saveWorkout({ ...workout, sessionId: 'ride-2' }, RETRY);
 
     expect(healthKit.getObjects(WORKOUT_TYPE)).toHaveLength(2);
   });
 
-  it('writes nothing when it cannot delete an earlier attempt', async () => {
-    await sink.saveWorkout(workout);
+  it('makes a first save while every deletion fails', async () => {
     healthKit.isLocked = true;
 
-    await expect(sink.saveWorkout(workout)).rejects.toThrow('Code=6');
+    await sink.saveWorkout(workout, FIRST_SAVE);
+
+    expect(healthKit.getObjects(WORKOUT_TYPE)).toHaveLength(1);
+  });
+
+  it('stores a retry that finds nothing to delete', async () => {
+    await sink.saveWorkout(workout, RETRY);
+
+    expect(healthKit.getObjects(WORKOUT_TYPE)).toHaveLength(1);
+  });
+
+  it('writes nothing when it cannot delete an earlier attempt', async () => {
+    await sink.saveWorkout(workout, FIRST_SAVE);
+    healthKit.isLocked = true;
+
+    await expect(sink.saveWorkout(workout, RETRY)).rejects.toThrow('Code=6');
 
     expect(healthKit.getObjects(WORKOUT_TYPE)).toHaveLength(1);
   });
 
   it('rejects an empty sessionId', async () => {
-    await expect(sink.saveWorkout({ ...workout, sessionId: '' })).rejects.toThrow(
+    await expect(sink.saveWorkout({ ...workout, sessionId: '' }, RETRY)).rejects.toThrow(
       'sessionId must not be empty',
     );
   });
@@ -157,7 +173,7 @@ describe('saveWorkout with some types missing', () => {
     healthKit.refusedTypes = [ENERGY_TYPE];
     await sink.requestPermission();
 
-    await sink.saveWorkout(workout);
+    await sink.saveWorkout(workout, FIRST_SAVE);
 
     expect(healthKit.getObjects(ENERGY_TYPE)).toEqual([]);
     expect(healthKit.getObjects(WORKOUT_TYPE)).toMatchObject([{ energyBurned: undefined, distance: 1200 }]);
@@ -167,7 +183,7 @@ describe('saveWorkout with some types missing', () => {
     healthKit.iosVersion = 16;
     await sink.requestPermission();
 
-    await sink.saveWorkout(workout);
+    await sink.saveWorkout(workout, FIRST_SAVE);
 
     expect(new Set(healthKit.objects.map((object) => object.type))).toEqual(
       new Set([WORKOUT_TYPE, ENERGY_TYPE, DISTANCE_TYPE, HEART_RATE_TYPE]),
@@ -178,7 +194,7 @@ describe('saveWorkout with some types missing', () => {
     healthKit.refusedTypes = [WORKOUT_TYPE];
     await sink.requestPermission();
 
-    await expect(sink.saveWorkout(workout)).rejects.toThrow('Not authorized');
+    await expect(sink.saveWorkout(workout, FIRST_SAVE)).rejects.toThrow('Not authorized');
 
     expect(healthKit.objects).toEqual([]);
   });

@@ -50,6 +50,11 @@ export interface HealthWorkout {
   cadenceRpm: readonly HealthPoint[];
 }
 
+export interface SaveOptions {
+  /** False only when it is certain that the store holds no part of the ride. */
+  isRetry: boolean;
+}
+
 /** Write-only access to the phone's health store. */
 export interface HealthSink {
   /** The store's name as riders know it. */
@@ -61,10 +66,10 @@ export interface HealthSink {
   /** Shows the system's sheet, unless the system has stopped asking. Call it only in the foreground. */
   requestPermission(): Promise<HealthPermission>;
   /**
-   * Writes the permitted parts of an indoor cycling workout and resolves to its record id. Replaces whatever
-   * an earlier call wrote for the same `sessionId`, including a call that failed halfway.
+   * Writes the permitted parts of an indoor cycling workout and resolves to its record id. A retry
+   * replaces whatever an earlier call wrote for the same `sessionId`, including a call that failed halfway.
    */
-  saveWorkout(workout: HealthWorkout): Promise<string>;
+  saveWorkout(workout: HealthWorkout, options: SaveOptions): Promise<string>;
   /** Opens the store's permission settings, or its install page while the status is `updateRequired`. */
   openSettings(): Promise<void>;
 }

@@ -50,9 +50,12 @@ export function createHealthSyncService(dependencies: Dependencies): HealthSyncS
   const store = createStore<HealthSyncStatus>(() => ({ permission: null, isPromptDue: false }));
   /** Rides that failed for lack of permission since launch. They are saved once it is given. */
   const blockedSessionIds = new Set<string>();
+  /** Rides of which the store may already hold a part. */
+  const retrySessionIds = new Set<string>();
+  let isFirstSync = true;
   let subscriptions: Unsubscribe[] = [];
   let lastSync: Promise<void> = Promise.resolve();
-  let openRequest: Promise<HealthPermission> | null = null;
+  let pendingRequest: Promise<HealthPermission> | null = null;
 
   function publishPermission(permission: HealthPermission): HealthPermission {
     store.setState({ permission });
@@ -60,12 +63,12 @@ export function createHealthSyncService(dependencies: Dependencies): HealthSyncS
   }
 
   /** Concurrent callers share one request, because Health Connect cannot show two. */
-  function askForPermission(): Promise<HealthPermission> {
-    openRequest ??= healthSink
+  function requestPermissionOnce(): Promise<HealthPermission> {
+    pendingRequest ??= healthSink
       .requestPermission()
       .then(publishPermission)
-      .finally(() => (openRequest = null));
-    return openRequest;
+      .finally(() => (pendingRequest = null));
+    return pendingRequest;
   }
 
   async function setSyncState(sessionId: string, state: Exclude<HealthSyncState, 'saved'>): Promise<void> {
@@ -80,7 +83,9 @@ export function createHealthSyncService(dependencies: Dependencies): HealthSyncS
     // Neither store accepts a workout of no duration.
     if (detail.session.activeSec === 0) return setSyncState(sessionId, 'off');
 
-    const healthRecordId = await healthSink.saveWorkout(buildHealthWorkout(detail));
+    const isRetry = retrySessionIds.has(sessionId);
+    retrySessionIds.add(sessionId);
+    const healthRecordId = await healthSink.saveWorkout(buildHealthWorkout(detail), { isRetry });
     await healthSyncRepository.markSaved(sessionId, healthRecordId);
     dataChanges.emit('healthSync');
   }
@@ -91,11 +96,15 @@ export function createHealthSyncService(dependencies: Dependencies): HealthSyncS
   }
 
   /** Null when the store does not answer. */
-  async function resolvePermission({ shouldAsk }: { shouldAsk: boolean }): Promise<HealthPermission | null> {
+  async function resolvePermission({
+    shouldRequest,
+  }: {
+    shouldRequest: boolean;
+  }): Promise<HealthPermission | null> {
     try {
       const permission = publishPermission(await healthSink.getPermission());
-      const canAsk = permission.status === 'undetermined' || permission.status === 'denied';
-      return shouldAsk && canAsk ? await askForPermission() : permission;
+      const canRequest = permission.status === 'undetermined' || permission.status === 'denied';
+      return shouldRequest && canRequest ? await requestPermissionOnce() : permission;
     } catch {
       return null;
     }
@@ -103,11 +112,15 @@ export function createHealthSyncService(dependencies: Dependencies): HealthSyncS
 
   async function syncPendingSessions(): Promise<void> {
     const pendingIds = await healthSyncRepository.getPendingSessionIds();
+    // The previous process may have been killed in the middle of a save.
+    if (isFirstSync) for (const sessionId of pendingIds) retrySessionIds.add(sessionId);
+    isFirstSync = false;
+
     const isEnabled = settingsStore.getState().healthSync;
     // Read before the request: Health Connect's dialog moves the app to the background for a moment.
     const isForeground = appState.isForeground();
     const permission = await resolvePermission({
-      shouldAsk: isEnabled && isForeground && pendingIds.length > 0,
+      shouldRequest: isEnabled && isForeground && pendingIds.length > 0,
     });
 
     if (!isEnabled) {
@@ -159,11 +172,12 @@ export function createHealthSyncService(dependencies: Dependencies): HealthSyncS
     stop,
     getSyncState: healthSyncRepository.getSyncState,
     async retry(sessionId) {
+      retrySessionIds.add(sessionId);
       await setSyncState(sessionId, 'pending');
       await scheduleSync();
     },
     async requestPermission() {
-      const permission = await askForPermission();
+      const permission = await requestPermissionOnce();
       void scheduleSync();
       return permission;
     },

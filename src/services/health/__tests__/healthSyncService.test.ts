@@ -69,7 +69,7 @@ describe('with permission', () => {
     });
   });
 
-  it('announces the change of state', async () => {
+  it('emits healthSync when the state changes', async () => {
     const { finishRide, dataChanges } = await startHealthSync('grant');
     const listener = jest.fn();
     dataChanges.subscribe(listener);
@@ -184,6 +184,55 @@ describe('when the store fails', () => {
     await setForeground(true);
 
     expect(await service.getSyncState(RIDE_ID)).toBe('saved');
+  });
+});
+
+describe('isRetry', () => {
+  function spyOnRetryFlags(healthSink) {
+    const saveWorkout = jest.spyOn(healthSink, 'saveWorkout');
+    return () => saveWorkout.mock.calls.map(([, { isRetry }]) => isRetry);
+  }
+
+  it('is false for the first save of a ride that was just finished', async () => {
+    const { finishRide, healthSink } = await startHealthSync('grant');
+    const getRetryFlags = spyOnRetryFlags(healthSink);
+
+    await finishRide();
+
+    expect(getRetryFlags()).toEqual([false]);
+  });
+
+  it('is true for the save that follows a failure in the background', async () => {
+    const { finishRide, service, healthSink, setForeground } = await startHealthSync('fail');
+    const getRetryFlags = spyOnRetryFlags(healthSink);
+    await service.requestPermission();
+    await setForeground(false);
+    await finishRide();
+
+    await setForeground(true);
+
+    expect(getRetryFlags()).toEqual([false, true]);
+  });
+
+  it('is true for a ride that was pending at launch', async () => {
+    const { finishRide, service, healthSink, launchService } = await startHealthSync('grant');
+    const getRetryFlags = spyOnRetryFlags(healthSink);
+    service.stop();
+    await finishRide();
+
+    await launchService();
+
+    expect(getRetryFlags()).toEqual([true]);
+  });
+
+  it.each(['failed', 'off'])('is true for a retry of a ride that arrived as %s', async (healthSyncState) => {
+    const { finishRide, service, healthSink } = await startHealthSync('grant');
+    const getRetryFlags = spyOnRetryFlags(healthSink);
+    await finishRide({ healthSyncState });
+
+    await service.retry(RIDE_ID);
+
+    expect(getRetryFlags()).toEqual([true]);
   });
 });
 
