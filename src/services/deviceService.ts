@@ -106,7 +106,11 @@ export function createDeviceService(dependencies: DeviceServiceDependencies) {
 
   function handleBluetoothChange(): void {
     publishIdleState();
-    if (access.store.getState().state === 'poweredOn') return ROLES.forEach(restoreLink);
+    if (access.store.getState().state === 'poweredOn') {
+      // With both links lost, no packet arrives to fire a retry that the system has delayed.
+      clock.fireOverdueTimers();
+      return ROLES.forEach(restoreLink);
+    }
     // The system does not always report a disconnect when the radio goes off.
     for (const role of ROLES) {
       const { state, device } = links[role].store.getState();

@@ -246,6 +246,19 @@ describe('during a ride', () => {
     expect(getStates()).toEqual(['connected', 'connected']);
   });
 
+  it('retries the bike when Bluetooth is switched on and no timer fires', async () => {
+    const { clock, service, bleTransport, bike } = await setUpConnected();
+    service.setRideActive(true);
+    bleTransport.setState('poweredOff');
+    await clock.advance(0);
+
+    clock.advanceWithoutTimers(3000);
+    bleTransport.setState('poweredOn');
+    await new Promise(setImmediate);
+
+    expect(bike.peripheral.isConnected()).toBe(true);
+  });
+
   it('retries the strap on bike packets when no timer fires', async () => {
     const { clock, service, bike, strap } = await setUpConnected();
     service.setRideActive(true);
