@@ -66,11 +66,11 @@ export function formatTrendValue(metric: TrendMetric, value: number): string {
   return `${formatNumber(value, fractionDigits)}${unit === '%' ? '' : NO_BREAK_SPACE}${unit}`;
 }
 
-/** `14 Dec`, `Oct` or `Oct 2024`: the further back, the coarser. */
+/** `14 Dec`, `Oct` or `2024`: the further back, the coarser. */
 export function formatTrendStart(timeMs: number, todayMs: number): string {
   const monthCount = differenceInCalendarMonths(todayMs, timeMs);
   if (monthCount < 2) return format(timeMs, 'd MMM');
-  return format(timeMs, monthCount < 12 ? 'MMM' : 'MMM yyyy');
+  return format(timeMs, monthCount < 12 ? 'MMM' : 'yyyy');
 }
 
 /** A short `label` such as `+14%`, and a `sentence` with the two means. Both use the rounded means, so they agree. */

@@ -132,7 +132,7 @@ test('ten years of rides', async ({ page }) => {
 
   await selectView(page, 'Trends');
   await page.getByText('All time').click();
-  await captureText(page, 'since Jan 2017', 'trends-ten-years');
+  await captureText(page, 'since 2017', 'trends-ten-years');
 });
 
 test('longest name and widest values', async ({ page }) => {

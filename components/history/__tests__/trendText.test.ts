@@ -38,7 +38,7 @@ it('states a change from 0 W in watts', () => {
 it.each([
   [new Date(2026, 11, 14), '14 Dec'],
   [new Date(2026, 9, 14), 'Oct'],
-  [new Date(2026, 0, 14), 'Jan 2026'],
+  [new Date(2026, 0, 14), '2026'],
 ])('names the start %s as %s', (start, expectedText) => {
   expect(formatTrendStart(start.getTime(), new Date(2027, 0, 10).getTime())).toBe(expectedText);
 });
