@@ -71,6 +71,7 @@ export function createApp(platform: PlatformServices) {
     hrLink: devices.hrLink,
     setRideActive: devices.setRideActive,
     settingsStore: settings.store,
+    isTransferInProgress: () => transfer.store.getState().activity !== null,
   });
   const healthSync = createHealthSyncService({
     healthSink,
@@ -92,6 +93,7 @@ export function createApp(platform: PlatformServices) {
     onSettingsRestored: settings.load,
     async onDataErased() {
       await settings.load();
+      await rides.loadInterruptedRide();
       await devices.reset();
     },
   });
