@@ -15,7 +15,8 @@ import { useBackUp } from './useBackUp';
 export function BackupReminder() {
   const query = useBackupStatus();
   const { dismissBackupReminder } = useTransfer();
-  const isBackingUp = useTransferActivity() === 'backingUp';
+  const activity = useTransferActivity();
+  const isBackingUp = activity === 'backingUp';
   const startBackup = useBackUp();
   const showToast = useShowToast();
 
@@ -48,6 +49,7 @@ export function BackupReminder() {
           size="small"
           className="flex-1"
           isBusy={isBackingUp}
+          isDisabled={activity !== null && !isBackingUp}
           onPress={startBackup}
         />
       </View>

@@ -16,6 +16,7 @@ export function RestoreButton() {
       variant="secondary"
       icon={ArchiveRestore}
       isBusy={isBusy}
+      isDisabled={activity !== null && !isBusy}
       onPress={startRestore}
     />
   );

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
 
 import { NumberText } from '@/components/ui/NumberText';
 import { ToggleRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import type { BackupPreview } from '@/src/domain/transfer';
+import type { BackupPreview, RestoreOptions } from '@/src/domain/transfer';
 import { useNowMs } from '@/src/hooks/usePlatform';
 import { formatNumber } from '@/src/utils/format';
 import { formatDayAndTime, formatShortDate } from '@/src/utils/formatDate';
@@ -45,15 +46,12 @@ function formatDateRange(firstMs: number, lastMs: number, nowMs: number): string
 
 interface RestorePreviewProps {
   preview: BackupPreview;
-  shouldReplaceSettings: boolean;
-  onChangeReplaceSettings: (shouldReplaceSettings: boolean) => void;
+  /** Shared with the dialog's Restore action. */
+  optionsStore: StoreApi<RestoreOptions>;
 }
 
-export function RestorePreview({
-  preview,
-  shouldReplaceSettings,
-  onChangeReplaceSettings,
-}: RestorePreviewProps) {
+export function RestorePreview({ preview, optionsStore }: RestorePreviewProps) {
+  const { shouldReplaceSettings } = useStore(optionsStore);
   const nowMs = useNowMs();
   const { firstRideAt, lastRideAt } = preview;
   return (
@@ -74,7 +72,7 @@ export function RestorePreview({
         subtitle="Zones, units, cues and health"
         className="border-t border-border pb-0"
         isOn={shouldReplaceSettings}
-        onChange={onChangeReplaceSettings}
+        onChange={(isOn) => optionsStore.setState({ shouldReplaceSettings: isOn })}
       />
     </View>
   );

@@ -1,11 +1,10 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useMemo, useState } from 'react';
+import { createStore } from 'zustand/vanilla';
 
-import type { BackupPreview, RestoreResult } from '@/src/domain/transfer';
-import { useDialog } from '@/src/hooks/useDialog';
+import type { BackupPreview, RestoreOptions, RestoreResult } from '@/src/domain/transfer';
+import { useShowDialog } from '@/src/hooks/useDialog';
 import { useShowToast } from '@/src/hooks/useToast';
 import { useTransfer } from '@/src/hooks/useTransfer';
-import type { Dialog } from '@/src/store/dialogStore';
 import { formatCount } from '@/src/utils/format';
 
 import { RestorePreview } from './RestorePreview';
@@ -32,54 +31,44 @@ function describeResult({ addedRideCount, addedWorkoutCount }: RestoreResult, ha
   return parts.length > 0 ? `Restored ${parts.join(', ')} and ${lastPart}` : `Restored ${lastPart}`;
 }
 
-/** The returned function opens the file picker, previews the chosen backup and restores it once confirmed. */
+/**
+ * The returned function opens the file picker, previews the chosen backup and restores it once confirmed.
+ * It keeps no React state, so the preview opens even if the caller unmounts while the file is being checked.
+ */
 export function useRestore(): () => void {
   const { pickBackup, restoreBackup, cancelRestore } = useTransfer();
+  const showDialog = useShowDialog();
   const showFailure = useShowFailure();
   const showToast = useShowToast();
-  const [preview, setPreview] = useState<BackupPreview | null>(null);
-  const [shouldReplaceSettings, setShouldReplaceSettings] = useState(false);
 
-  const previewDialog = useMemo((): Dialog | null => {
-    if (!preview) return null;
-
-    async function confirmPreview() {
-      setPreview(null);
-      try {
-        const result = await restoreBackup({ shouldReplaceSettings });
-        if (result) showToast({ tone: 'success', message: describeResult(result, shouldReplaceSettings) });
-      } catch (error) {
-        showFailure(error, RESTORE_FAILURE);
-      }
+  async function confirmRestore(options: RestoreOptions) {
+    try {
+      const result = await restoreBackup(options);
+      if (result)
+        showToast({ tone: 'success', message: describeResult(result, options.shouldReplaceSettings) });
+    } catch (error) {
+      showFailure(error, RESTORE_FAILURE);
     }
+  }
 
-    function cancelPreview() {
-      setPreview(null);
-      void cancelRestore();
-    }
-
-    return {
+  function showPreview(preview: BackupPreview) {
+    const optionsStore = createStore<RestoreOptions>(() => ({ shouldReplaceSettings: false }));
+    showDialog({
       icon: ArchiveRestore,
       tone: 'info',
       title: 'Restore this backup?',
-      content: (
-        <RestorePreview
-          preview={preview}
-          shouldReplaceSettings={shouldReplaceSettings}
-          onChangeReplaceSettings={setShouldReplaceSettings}
-        />
-      ),
+      content: <RestorePreview preview={preview} optionsStore={optionsStore} />,
       actions: [
-        { label: 'Restore', variant: 'primary', onPress: () => void confirmPreview() },
-        { label: 'Cancel', onPress: cancelPreview },
+        { label: 'Restore', variant: 'primary', onPress: () => void confirmRestore(optionsStore.getState()) },
+        { label: 'Cancel', onPress: () => void cancelRestore() },
       ],
-      onDismiss: cancelPreview,
-    };
-  }, [preview, shouldReplaceSettings, restoreBackup, cancelRestore, showToast, showFailure]);
-  useDialog(previewDialog);
+      onDismiss: () => void cancelRestore(),
+    });
+  }
 
-  return () => {
-    setShouldReplaceSettings(false);
-    pickBackup().then(setPreview, (error: unknown) => showFailure(error, READ_FAILURE));
-  };
+  return () =>
+    void pickBackup().then(
+      (preview) => preview && showPreview(preview),
+      (error: unknown) => showFailure(error, READ_FAILURE),
+    );
 }

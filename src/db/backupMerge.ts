@@ -1,11 +1,7 @@
-import type { RestoreResult } from '@/src/domain/transfer';
+import type { RestoreOptions, RestoreResult } from '@/src/domain/transfer';
 
 import type { SqlConnection } from './database';
 import { selectRow } from './selectRow';
-
-export interface RestoreOptions {
-  shouldReplaceSettings: boolean;
-}
 
 /** The tables that hold the parts of a finished ride. */
 const SESSION_PART_TABLES = ['samples', 'intervals', 'pauses', 'bests'];

@@ -3,10 +3,11 @@ import {
   TransferRefusedError,
   type BackupPreview,
   type BackupStatus,
+  type RestoreOptions,
   type RestoreResult,
 } from '@/src/domain/transfer';
 
-import { mergeSnapshot, type RestoreOptions } from './backupMerge';
+import { mergeSnapshot } from './backupMerge';
 import { validateSnapshot } from './backupValidation';
 import type { DatabaseAdapter, SchemaName, SqlConnection } from './database';
 import { runInTransaction, type QueryQueue } from './queryQueue';
@@ -44,7 +45,7 @@ const STATUS_SQL = `
   FROM sessions
   WHERE state = 'finished' AND started_at > ifnull((SELECT last_backup_at FROM backup_status), 0)`;
 
-async function withSnapshot<Result>(
+async function runWithSnapshot<Result>(
   database: DatabaseAdapter,
   filePath: string,
   task: () => Promise<Result>,
@@ -75,7 +76,7 @@ export function createBackupRepository(queue: QueryQueue): BackupRepository {
     writeBackup: ({ stagingPath, outputPath, createdAt }) =>
       queue.runTask(async (database) => {
         await database.exportSnapshot('main', stagingPath);
-        await withSnapshot(database, stagingPath, async () => {
+        await runWithSnapshot(database, stagingPath, async () => {
           await database.run('DELETE FROM snapshot.devices');
           await database.run("DELETE FROM snapshot.sessions WHERE state != 'finished'");
           await setStatusTime(database, 'snapshot', 'last_backup_at', createdAt);
@@ -88,7 +89,7 @@ export function createBackupRepository(queue: QueryQueue): BackupRepository {
     inspectBackup: (filePath) =>
       queue
         .runTask((database) =>
-          withSnapshot(database, filePath, async () => {
+          runWithSnapshot(database, filePath, async () => {
             await validateSnapshot(database);
             return selectRow<BackupPreview>(database, PREVIEW_SQL);
           }),
@@ -102,7 +103,7 @@ export function createBackupRepository(queue: QueryQueue): BackupRepository {
 
     restoreBackup: (filePath, options) =>
       queue.runTask(async (database) => {
-        const result = await withSnapshot(database, filePath, () =>
+        const result = await runWithSnapshot(database, filePath, () =>
           runInTransaction(database, (connection) => mergeSnapshot(connection, options)),
         );
         // The log has grown to the size of the backup. The restore stands even if it cannot be shrunk.

@@ -2,7 +2,7 @@ import type { Interval, IntervalEndReason, IntervalKind } from '@/src/domain/ses
 
 import type { SqlConnection } from './database';
 import { insertRows } from './insertRows';
-import { convertRowToStatistics, convertStatisticsToRow, type StatisticsRow } from './sessionRows';
+import { convertRowToStatistics, convertStatisticsToRow, type StatisticsRow } from './statisticsRows';
 
 interface IntervalRow extends StatisticsRow {
   session_key: number;

@@ -1,6 +1,7 @@
 import type { SqlConnection } from './database';
 import { runInTransaction, type QueryQueue } from './queryQueue';
 import { SCHEMA_V1 } from './schemaV1';
+import { selectRow } from './selectRow';
 
 /** `MIGRATIONS[n]` upgrades version n to n + 1. A released migration is never edited. */
 const MIGRATIONS: readonly string[] = [SCHEMA_V1];
@@ -18,8 +19,8 @@ export class NewerSchemaError extends Error {
 }
 
 async function getSchemaVersion(connection: SqlConnection): Promise<number> {
-  const [row] = await connection.selectRows<{ user_version: number }>('PRAGMA user_version');
-  return row?.user_version ?? 0;
+  const row = await selectRow<{ user_version: number }>(connection, 'PRAGMA user_version');
+  return row.user_version;
 }
 
 /** Opens the database and migrates it. Rejects with `NewerSchemaError`, before any write, for a newer file. */

@@ -25,7 +25,7 @@ interface AttemptFilter {
   excludedId?: string;
 }
 
-const END_OF_TIME_MS = Number.MAX_SAFE_INTEGER;
+const MAX_TIME_MS = Number.MAX_SAFE_INTEGER;
 
 function buildScoreOrder(field: 'value' | 'tiebreak'): string {
   const cases = Object.entries(SCORE_DIRECTIONS).map(
@@ -85,7 +85,7 @@ export function createRecordsRepository(queue: QueryQueue): RecordsRepository {
   }
 
   return {
-    listBestRecords: (kind, beforeMs = END_OF_TIME_MS) =>
+    listBestRecords: (kind, beforeMs = MAX_TIME_MS) =>
       queue.runTask((connection) => selectBestRecords(connection, kind, beforeMs)),
 
     listPowerRecordsSince: (sinceMs) =>
@@ -118,7 +118,7 @@ export function createRecordsRepository(queue: QueryQueue): RecordsRepository {
         [sessionId],
       ),
 
-    getBestAttempt: (comparisonKey, { beforeMs = END_OF_TIME_MS, excludedId } = {}) =>
+    getBestAttempt: (comparisonKey, { beforeMs = MAX_TIME_MS, excludedId } = {}) =>
       selectAttempt(
         `SELECT * FROM sessions WHERE comparison_key = ? AND started_at < ? AND id IS NOT ?
          ORDER BY ${BEST_ATTEMPT_ORDER} LIMIT 1`,
@@ -137,7 +137,7 @@ export function createRecordsRepository(queue: QueryQueue): RecordsRepository {
         );
         const sessionIds = rows.map((row) => row.id);
         for (const kind of BEST_KINDS) {
-          for (const record of await selectBestRecords(connection, kind, END_OF_TIME_MS)) {
+          for (const record of await selectBestRecords(connection, kind, MAX_TIME_MS)) {
             if (await hasEarlierBest(connection, record)) sessionIds.push(record.sessionId);
           }
         }

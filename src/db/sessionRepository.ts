@@ -4,13 +4,8 @@ import type { SqlConnection } from './database';
 import { insertRows } from './insertRows';
 import { insertIntervals, selectIntervals } from './intervalRows';
 import type { QueryQueue } from './queryQueue';
-import {
-  convertRowToSession,
-  convertSessionToRow,
-  insertSamples,
-  selectSamples,
-  type SessionRow,
-} from './sessionRows';
+import { insertSamples, selectSamples } from './sampleRows';
+import { convertRowToSession, convertSessionToRow, type SessionRow } from './sessionRows';
 
 export interface SessionRepository {
   /**

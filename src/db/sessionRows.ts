@@ -1,53 +1,11 @@
 import { getComparisonKey } from '@/src/domain/score';
-import type {
-  HealthSyncState,
-  Sample,
-  SampleStatistics,
-  Score,
-  Session,
-  SessionMode,
-  SessionSetup,
-  SessionState,
-} from '@/src/domain/session';
-import type { WorkoutStructure } from '@/src/domain/workout';
+import type { HealthSyncState, Score, Session, SessionState } from '@/src/domain/session';
 
-import type { SqlConnection } from './database';
-import { insertRows } from './insertRows';
+import { convertRowToSetup, convertSetupToRow, type SetupRow } from './setupRows';
+import { convertRowToStatistics, convertStatisticsToRow, type StatisticsRow } from './statisticsRows';
 
-/** The columns of `sessions` that are written when a ride starts. */
-export interface SetupRow {
-  id: string;
-  mode: SessionMode;
-  started_at: number;
-  template_id: string | null;
-  workout_name: string | null;
-  rounds: number | null;
-  work_sec: number | null;
-  rest_sec: number | null;
-  warmup_sec: number | null;
-  cooldown_sec: number | null;
-  work_calorie_goal: number | null;
-  is_round_duration_fixed: number | null;
-  target_watts: number | null;
-  zone1_upper_bpm: number;
-  zone2_upper_bpm: number;
-  zone3_upper_bpm: number;
-  zone4_upper_bpm: number;
-  zone2_low_bpm: number;
-  zone2_high_bpm: number;
-}
-
-/** The columns that `sessions` and `intervals` share. */
-export interface StatisticsRow {
-  calories: number;
-  distance_m: number;
-  avg_watts: number | null;
-  max_watts: number | null;
-  avg_rpm: number | null;
-  max_rpm: number | null;
-  avg_hr: number | null;
-  max_hr: number | null;
-}
+export { insertSamples, selectSamples } from './sampleRows';
+export { convertRowToSetup, convertSetupToRow, type SetupRow };
 
 /** A finished ride's row in `sessions`, without its `key`. */
 export interface SessionRow extends SetupRow, StatisticsRow {
@@ -71,84 +29,6 @@ export interface SessionRow extends SetupRow, StatisticsRow {
   score_tiebreak: number | null;
   health_sync_state: HealthSyncState;
   health_record_id: string | null;
-}
-
-export function convertSetupToRow(setup: SessionSetup): SetupRow {
-  const { structure } = setup;
-  return {
-    id: setup.id,
-    mode: setup.mode,
-    started_at: setup.startedAt,
-    template_id: setup.templateId,
-    workout_name: setup.workoutName,
-    rounds: structure && structure.rounds,
-    work_sec: structure && structure.workSec,
-    rest_sec: structure && structure.restSec,
-    warmup_sec: structure && structure.warmupSec,
-    cooldown_sec: structure && structure.cooldownSec,
-    work_calorie_goal: structure && structure.workCalorieGoal,
-    is_round_duration_fixed: structure && Number(structure.isRoundDurationFixed),
-    target_watts: structure && structure.targetWatts,
-    zone1_upper_bpm: setup.zoneUpperBpm[0],
-    zone2_upper_bpm: setup.zoneUpperBpm[1],
-    zone3_upper_bpm: setup.zoneUpperBpm[2],
-    zone4_upper_bpm: setup.zoneUpperBpm[3],
-    zone2_low_bpm: setup.zone2Range.lowBpm,
-    zone2_high_bpm: setup.zone2Range.highBpm,
-  };
-}
-
-function convertRowToStructure(row: SetupRow): WorkoutStructure | null {
-  if (row.rounds === null || row.work_sec === null) return null;
-  return {
-    rounds: row.rounds,
-    workSec: row.work_sec,
-    restSec: row.rest_sec ?? 0,
-    warmupSec: row.warmup_sec ?? 0,
-    cooldownSec: row.cooldown_sec ?? 0,
-    workCalorieGoal: row.work_calorie_goal,
-    isRoundDurationFixed: row.is_round_duration_fixed === 1,
-    targetWatts: row.target_watts,
-  };
-}
-
-export function convertRowToSetup(row: SetupRow): SessionSetup {
-  return {
-    id: row.id,
-    mode: row.mode,
-    startedAt: row.started_at,
-    templateId: row.template_id,
-    workoutName: row.workout_name,
-    structure: convertRowToStructure(row),
-    zoneUpperBpm: [row.zone1_upper_bpm, row.zone2_upper_bpm, row.zone3_upper_bpm, row.zone4_upper_bpm],
-    zone2Range: { lowBpm: row.zone2_low_bpm, highBpm: row.zone2_high_bpm },
-  };
-}
-
-export function convertStatisticsToRow(statistics: SampleStatistics): StatisticsRow {
-  return {
-    calories: statistics.calories,
-    distance_m: statistics.distanceM,
-    avg_watts: statistics.avgWatts,
-    max_watts: statistics.maxWatts,
-    avg_rpm: statistics.avgRpm,
-    max_rpm: statistics.maxRpm,
-    avg_hr: statistics.avgHr,
-    max_hr: statistics.maxHr,
-  };
-}
-
-export function convertRowToStatistics(row: StatisticsRow): SampleStatistics {
-  return {
-    calories: row.calories,
-    distanceM: row.distance_m,
-    avgWatts: row.avg_watts,
-    maxWatts: row.max_watts,
-    avgRpm: row.avg_rpm,
-    maxRpm: row.max_rpm,
-    avgHr: row.avg_hr,
-    maxHr: row.max_hr,
-  };
 }
 
 export function convertSessionToRow(session: Session): SessionRow {
@@ -204,33 +84,4 @@ export function convertRowToSession(row: SessionRow): Session {
     healthSyncState: row.health_sync_state,
     healthRecordId: row.health_record_id,
   };
-}
-
-/** Replaces a stored sample with the same `tSec`, so that a retried write succeeds. */
-export function insertSamples(
-  connection: SqlConnection,
-  sessionKey: number,
-  samples: readonly Sample[],
-): Promise<void> {
-  return insertRows(
-    connection,
-    'samples',
-    samples.map(({ tSec, watts, rpm, calories, distanceM, hr }) => ({
-      session_key: sessionKey,
-      t_sec: tSec,
-      watts,
-      rpm,
-      calories,
-      distance_m: distanceM,
-      hr,
-    })),
-  );
-}
-
-export function selectSamples(connection: SqlConnection, sessionKey: number): Promise<Sample[]> {
-  return connection.selectRows<Sample>(
-    `SELECT t_sec AS tSec, watts, rpm, calories, distance_m AS distanceM, hr
-     FROM samples WHERE session_key = ? ORDER BY t_sec`,
-    [sessionKey],
-  );
 }

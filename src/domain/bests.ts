@@ -1,4 +1,10 @@
-import { getRangeEndSec, interpolateCounter, type Counter, type SampleRange } from './samples';
+import {
+  expireStaleSamples,
+  getRangeEndSec,
+  interpolateCounter,
+  type Counter,
+  type SampleRange,
+} from './samples';
 import type { Best, Sample } from './session';
 import { getPrefixSums } from './statistics';
 
@@ -50,11 +56,12 @@ function findShortestDurationSec(counter: Counter, spans: readonly SampleRange[]
 
 /**
  * The ride's best efforts, ordered by kind and size. Each window lies inside one of `spans`, and a missing
- * sample counts as 0 W.
+ * or stale sample counts as 0 W.
  */
 export function findBests(samples: readonly Sample[], spans: readonly SampleRange[]): Best[] {
-  const energyJ = getPrefixSums(samples.map((sample) => sample.watts ?? 0));
-  const calories = interpolateCounter(samples, 'calories');
+  const freshSamples = expireStaleSamples(samples);
+  const energyJ = getPrefixSums(freshSamples.map((sample) => sample.watts ?? 0));
+  const calories = interpolateCounter(freshSamples, 'calories');
 
   const listBests = (kind: Best['kind'], findValue: (size: number) => number) =>
     BEST_SIZES[kind]

@@ -9,6 +9,12 @@ export interface RoundComparison {
   otherMean: number;
 }
 
+/** A round with no bike data stores 0 or an interpolation as its calories, and neither was measured. */
+function getMeasuredValue(interval: Interval, metric: RoundMetric): number | null {
+  const isCounterMetric = metric === 'calories' || metric === 'avgPaceSecPerKm';
+  return isCounterMetric && interval.avgWatts === null ? null : interval[metric];
+}
+
 /**
  * `metric` of `interval` beside its mean over the ride's other completed work intervals.
  * Null when either side has no value.
@@ -18,11 +24,11 @@ export function compareWithOtherRounds(
   intervals: readonly Interval[],
   metric: RoundMetric,
 ): RoundComparison | null {
-  const value = interval[metric];
+  const value = getMeasuredValue(interval, metric);
   const otherMean = getMean(
     getWorkIntervals(intervals)
       .filter((other) => other.index !== interval.index && isIntervalCompleted(other))
-      .map((other) => other[metric])
+      .map((other) => getMeasuredValue(other, metric))
       .filter((otherValue) => otherValue !== null),
   );
   return value === null || otherMean === null ? null : { value, otherMean };

@@ -1,4 +1,10 @@
+import { BIKE_READING_MAX_AGE_MS } from './readings';
 import type { IntervalBoundary, Sample } from './session';
+
+/** After its first sample, a bike reading fills this many more before it expires. */
+const MAX_STALE_SAMPLE_COUNT = BIKE_READING_MAX_AGE_MS / 1000 - 1;
+
+const BIKE_FIELDS = ['watts', 'rpm', 'calories', 'distanceM'] as const;
 
 export type SampleRange = Pick<IntervalBoundary, 'startSec' | 'durationSec'>;
 
@@ -13,6 +19,24 @@ export interface Counters {
 
 export function isSampleMissing(sample: Sample): boolean {
   return sample.watts === null && sample.rpm === null;
+}
+
+/**
+ * Marks as missing the samples at the start of each dropout that only repeat the last packet. They prolong its
+ * watts, and their constant counters shift calories into the missing samples that follow.
+ */
+export function expireStaleSamples(samples: readonly Sample[]): Sample[] {
+  const freshSamples = [...samples];
+  for (const [missingIndex, missingSample] of samples.entries()) {
+    if (!isSampleMissing(missingSample)) continue;
+    for (let index = missingIndex - 1; index >= missingIndex - MAX_STALE_SAMPLE_COUNT; index -= 1) {
+      const sample = samples[index];
+      const previous = samples[index - 1];
+      if (!sample || !previous || BIKE_FIELDS.some((field) => sample[field] !== previous[field])) break;
+      freshSamples[index] = { ...sample, watts: null, rpm: null, calories: null, distanceM: null };
+    }
+  }
+  return freshSamples;
 }
 
 export function getRangeEndSec(range: SampleRange): number {

@@ -94,9 +94,9 @@ export interface Session extends SessionSetup, SampleStatistics {
   activeSec: number;
   pausedSec: number;
   timeInZoneSec: readonly [number, number, number, number, number];
-  /** Seconds inside `zone2Range`. Null unless `mode` is `zone2`. */
+  /** Seconds inside `zone2Range`. Null unless `mode` is `zone2` and a sample has a heart rate. */
   timeInZone2Sec: number | null;
-  /** Work seconds within tolerance of `structure.targetWatts`. Null without a target. */
+  /** Work seconds within tolerance of `structure.targetWatts`. Null without a target or without work watts. */
   timeOnTargetSec: number | null;
   avgWorkWatts: number | null;
   consistencyPct: number | null;

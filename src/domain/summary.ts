@@ -131,11 +131,11 @@ export function summarizeSession(recording: Recording, options: SummaryOptions):
     pausedSec: Math.round(pausedMs / 1000),
     timeInZoneSec: getTimeInZoneSec(bpmValues, setup.zoneUpperBpm),
     timeInZone2Sec:
-      setup.mode === 'zone2'
+      setup.mode === 'zone2' && bpmValues.length > 0
         ? bpmValues.filter((bpm) => getBpmPosition(bpm, setup.zone2Range) === 'in').length
         : null,
     timeOnTargetSec:
-      targetWatts === null
+      targetWatts === null || workWatts.length === 0
         ? null
         : workWatts.filter((watts) => getTargetPosition(watts, targetWatts) === 'in').length,
     avgWorkWatts: getMean(workWatts),

@@ -1,4 +1,4 @@
-import type { SampleRange } from './samples';
+import { getRangeEndSec, type SampleRange } from './samples';
 import type { Pause } from './session';
 
 /** A run of samples with no pause inside it. */
@@ -54,5 +54,5 @@ export function normalizePauses(pauses: readonly Pause[], sampleCount: number): 
 
 /** Whether a pause separates two samples of `range`. */
 export function hasPauseInside(range: SampleRange, pauses: readonly Pause[]): boolean {
-  return pauses.some(({ atSec }) => atSec > range.startSec && atSec < range.startSec + range.durationSec);
+  return pauses.some(({ atSec }) => atSec > range.startSec && atSec < getRangeEndSec(range));
 }

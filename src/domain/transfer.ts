@@ -36,6 +36,16 @@ export interface BackupPreview {
   newWorkoutCount: number;
 }
 
+/** A backup file that was handed to the share sheet. */
+export interface SharedBackup {
+  /** Epoch milliseconds. */
+  createdAt: number;
+}
+
+export interface RestoreOptions {
+  shouldReplaceSettings: boolean;
+}
+
 export interface RestoreResult {
   addedRideCount: number;
   addedWorkoutCount: number;

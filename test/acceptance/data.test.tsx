@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DEFAULT_SETTINGS } from '@/src/domain/settings';
 import { buildSessionDetail, RIDE_START_MS } from '@/test/support/buildRecording';
@@ -37,6 +37,18 @@ async function createOldPhoneBackup() {
   return oldPhone.createBackup();
 }
 
+/** The picker returns the old phone's backup only when the returned function is called. */
+async function holdPickedBackup({ fileTransfer }) {
+  fileTransfer.fileToPick = await createOldPhoneBackup();
+  const pickedFile = await fileTransfer.pickFile();
+  let resolvePick;
+  jest.spyOn(fileTransfer, 'pickFile').mockReturnValue(new Promise((resolve) => (resolvePick = resolve)));
+  return () => {
+    resolvePick(pickedFile);
+    return advanceTime();
+  };
+}
+
 async function openRestorePreview() {
   const testApp = await renderWithRides('/settings');
   testApp.platform.fileTransfer.fileToPick = await createOldPhoneBackup();
@@ -58,6 +70,16 @@ describe('sharing a ride', () => {
       { fileName: expect.stringMatching(expectedFileName) },
     ]);
     expect(screen.queryByText('Share this ride')).toBeNull();
+  });
+
+  it('says so when the ride was deleted while the format was being chosen', async () => {
+    const { app } = await renderWithRides('/session/ride-1');
+    await press('Share ride');
+    await app.sessionRepository.deleteSession('ride-1');
+
+    await press(/^FIT file/);
+
+    expect(screen.getByText('Ride not found')).toBeOnTheScreen();
   });
 
   it('explains a failure', async () => {
@@ -97,8 +119,18 @@ describe('Back up', () => {
     expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 
     await press(/^Back up/);
+    await press('Yes, it’s saved');
 
     expect(screen.getByText('Last backup: Today')).toBeOnTheScreen();
+  });
+
+  it('records no backup when the rider did not save the file', async () => {
+    await renderWithRides('/settings');
+
+    await press(/^Back up/);
+    await press('Not yet');
+
+    expect(screen.getByText('No backup yet')).toBeOnTheScreen();
   });
 
   it('shows its progress and disables the other rows meanwhile', async () => {
@@ -129,6 +161,7 @@ describe('the backup reminder', () => {
     expect(screen.getByText('20 rides not backed up')).toBeOnTheScreen();
 
     await press('Back up now');
+    await press('Yes, it’s saved');
 
     expect(screen.queryByText(/not backed up/)).toBeNull();
   });
@@ -186,6 +219,53 @@ describe('Restore', () => {
     await press(/^Restore/);
 
     expect(screen.getByText('This backup is incomplete')).toBeOnTheScreen();
+  });
+
+  it('opens the preview after the rider has left the view that started it', async () => {
+    const { platform } = await renderWithRides('/history', 0);
+    const releasePicker = await holdPickedBackup(platform);
+    await press('Restore a backup');
+    await press('Trends', 'tab');
+
+    await releasePicker();
+    await press('Restore');
+
+    expect(screen.getByText('Restored 2 rides and 1 workout')).toBeOnTheScreen();
+  });
+
+  it('is refused when a ride has started while the file was being read', async () => {
+    const { app, platform } = await renderWithRides('/settings');
+    const releasePicker = await holdPickedBackup(platform);
+    await press(/^Restore/);
+    act(() => void app.rides.startRide({ mode: 'free' }));
+
+    await releasePicker();
+
+    expect(screen.getByText('Finish your ride first')).toBeOnTheScreen();
+  });
+
+  it('runs once on a double tap', async () => {
+    const { platform } = await openRestorePreview();
+    const attachSnapshot = jest.spyOn(platform.database, 'attachSnapshot');
+    const button = screen.getByRole('button', { name: 'Restore' });
+
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime();
+
+    expect(attachSnapshot).toHaveBeenCalledTimes(1);
+  });
+
+  it('is disabled in an empty History during a backup', async () => {
+    const { platform } = await renderWithRides('/settings', 0);
+    jest.spyOn(platform.fileTransfer, 'shareFile').mockReturnValue(new Promise(() => undefined));
+    await press(/^Back up/);
+
+    await press('History', 'tab');
+
+    expect(screen.getByRole('button', { name: 'Restore a backup' })).toBeDisabled();
   });
 
   it('fills an empty History', async () => {

@@ -13,6 +13,13 @@ export async function downloadFile(page: Page, buttonName: string | RegExp) {
   return { name: download.suggestedFilename(), buffer: readFileSync(await download.path()) };
 }
 
+/** Presses the button, confirms that the backup was saved, and resolves to its content. */
+export async function downloadBackup(page: Page, buttonName: string | RegExp = /^Back up/) {
+  const { buffer } = await downloadFile(page, buttonName);
+  await pressButton(page, 'Yes, it’s saved');
+  return buffer;
+}
+
 /** Presses the button, and chooses a file with this content in the stand-in picker. */
 export async function chooseFile(page: Page, buttonName: string | RegExp, buffer: Buffer) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);

@@ -1,6 +1,6 @@
 import FitParser from 'fit-file-parser';
 
-import { chooseFile, downloadFile, storeTrainingData } from '../browser/dataFiles';
+import { chooseFile, downloadBackup, downloadFile, storeTrainingData } from '../browser/dataFiles';
 import { expect, openApp, pressButton, test } from '../browser/fixtures';
 import { selectPortableRows } from '../support/selectPortableRows';
 
@@ -20,7 +20,7 @@ test('back up, Delete all data and restore gives identical rows', async ({ page 
   await openApp(page, '/settings');
   await storeTrainingData(page, 3);
   await page.evaluate(() => squall.app.settings.update({ units: 'imperial' }));
-  const backup = await downloadFile(page, /^Back up/);
+  const backup = await downloadBackup(page);
   await expect(page.getByText('Last backup: Today')).toBeVisible();
   const expectedRows = await selectRows(page);
 
@@ -28,7 +28,7 @@ test('back up, Delete all data and restore gives identical rows', async ({ page 
   await pressButton(page, 'Delete everything');
   await expect(page.getByText('All data deleted')).toBeVisible();
   expect(Object.values(await selectRows(page)).flat()).toEqual([]);
-  await chooseFile(page, /^Restore/, backup.buffer);
+  await chooseFile(page, /^Restore/, backup);
   await page.getByRole('switch', { name: /^Replace my settings/ }).click();
   await pressButton(page, 'Restore');
   await expect(page.getByText('Restored 3 rides, 1 workout and your settings')).toBeVisible();
@@ -40,7 +40,7 @@ test('back up, Delete all data and restore gives identical rows', async ({ page 
 test('a damaged backup is refused, and an intact one is accepted after it', async ({ page }) => {
   await openApp(page, '/settings');
   await storeTrainingData(page, 1);
-  const { buffer } = await downloadFile(page, /^Back up/);
+  const buffer = await downloadBackup(page);
 
   await chooseFile(page, /^Restore/, Buffer.from(buffer).fill(0, buffer.length / 2));
   await expect(page.getByText('This backup is damaged')).toBeVisible();

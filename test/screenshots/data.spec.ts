@@ -1,7 +1,7 @@
 import { REFUSAL_MESSAGES } from '@/components/data/refusalMessages';
 
 import { captureState } from '../browser/captureState';
-import { chooseFile, downloadFile, storeTrainingData } from '../browser/dataFiles';
+import { chooseFile, downloadBackup, downloadFile, storeTrainingData } from '../browser/dataFiles';
 import { expect, openApp, pressButton, test } from '../browser/fixtures';
 import { disposeTransferFixtures, editBackup } from '../support/transferFixture';
 
@@ -41,6 +41,9 @@ test('back up and Delete all data', async ({ page }) => {
   await pressButton(page, 'Cancel');
 
   await downloadFile(page, /^Back up/);
+  await expect(page.getByText('Did you save the backup?')).toBeVisible();
+  await captureState(page, 'data-backup-confirmation');
+  await pressButton(page, 'Yes, it’s saved');
   await expect(page.getByText('Last backup: Today')).toBeVisible();
   await captureState(page, 'data-backed-up');
 
@@ -64,7 +67,7 @@ test('reminder and restore', async ({ page }) => {
   await expect(page.getByText('20 rides not backed up')).toBeVisible();
   await captureState(page, 'data-reminder');
 
-  const { buffer } = await downloadFile(page, 'Back up now');
+  const buffer = await downloadBackup(page, 'Back up now');
   await expect(page.getByText('20 rides not backed up')).toBeHidden();
   await page.evaluate(() => squall.app.transfer.deleteAllData());
   await chooseFile(page, 'Restore a backup', buffer);
@@ -92,7 +95,7 @@ test('refusals', async ({ page }) => {
   await captureRefusal(page, 'noRides');
 
   await storeTrainingData(page, 1);
-  const { buffer } = await downloadFile(page, /^Back up/);
+  const buffer = await downloadBackup(page);
   const filesByReason = {
     emptyFile: Buffer.alloc(0),
     zipArchive: Buffer.from('PK\x03\x04'),
@@ -124,4 +127,19 @@ test('share a ride', async ({ page }) => {
 
   await expect(page.getByText('Share this ride')).toBeVisible();
   await captureState(page, 'data-share-ride');
+
+  await page.evaluate((id) => squall.app.sessionRepository.deleteSession(id), sessionId);
+  await pressButton(page, /^FIT file/);
+  await captureRefusal(page, 'rideNotFound');
+});
+
+test('a ride that starts while a backup is being read', async ({ page }) => {
+  await openDataSection(page);
+  const buffer = await downloadBackup(page);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, /^Restore/)]);
+
+  await page.evaluate(() => squall.app.rides.startRide({ mode: 'free' }));
+  await chooser.setFiles({ name: 'backup', mimeType: 'application/octet-stream', buffer });
+
+  await captureRefusal(page, 'rideInProgress');
 });

@@ -94,11 +94,12 @@ export async function createTransferFixture({ isOnDisk = false } = {}) {
     },
 
     async createBackup() {
-      await transfer.backUp();
+      const backup = await transfer.backUp();
+      if (backup) await transfer.confirmBackup(backup);
       return readSharedFile();
     },
 
-    async restore(file: string | Uint8Array, options = { shouldReplaceSettings: false }) {
+    async restoreFile(file: string | Uint8Array, options = { shouldReplaceSettings: false }) {
       await pickBackup(file);
       return transfer.restoreBackup(options);
     },

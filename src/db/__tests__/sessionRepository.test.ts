@@ -2,8 +2,9 @@ import { buildSessionDetail, buildStructure } from '@/test/support/buildRecordin
 import { openTestDatabase } from '@/test/support/openTestDatabase';
 
 import { insertRows } from '../insertRows';
+import { insertSamples } from '../sampleRows';
 import { createSessionRepository } from '../sessionRepository';
-import { convertSetupToRow, insertSamples } from '../sessionRows';
+import { convertSetupToRow } from '../setupRows';
 
 const FROM_FIRST_SAMPLE = { storedSampleCount: 0 };
 const CHILD_TABLES = ['samples', 'intervals', 'pauses', 'bests'];

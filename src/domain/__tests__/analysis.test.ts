@@ -8,19 +8,19 @@ import {
 
 import { analyzeInterval, analyzeSession } from '../analysis';
 
-const analyze = (options: RideOptions) => analyzeSession(buildSessionDetail(options));
+const analyzeRide = (options: RideOptions) => analyzeSession(buildSessionDetail(options));
 
 describe('power drop-off', () => {
   const segments = buildRoundSegments([{ watts: 500 }, { watts: 450 }, { watts: 400 }]);
 
   it('is 10 % for rounds of 500, 450 and 400 W', () => {
-    expect(analyze({ structure: buildStructure(), segments }).powerDropOffPct).toBeCloseTo(10);
+    expect(analyzeRide({ structure: buildStructure(), segments }).powerDropOffPct).toBeCloseTo(10);
   });
 
   it('needs three completed work intervals', () => {
     const endedEarly = [...segments.slice(0, 4), { durationSec: 19 }];
 
-    expect(analyze({ structure: buildStructure(), segments: endedEarly }).powerDropOffPct).toBeNull();
+    expect(analyzeRide({ structure: buildStructure(), segments: endedEarly }).powerDropOffPct).toBeNull();
   });
 });
 
@@ -33,7 +33,7 @@ describe('fatigue index', () => {
   ];
 
   it('compares the peak with the lowest mean after it, not with the spin-up', () => {
-    expect(analyze({ structure, segments: sprint }).fatigueIndexPct).toBe(40);
+    expect(analyzeRide({ structure, segments: sprint }).fatigueIndexPct).toBe(40);
   });
 
   it('smooths a one-second spike over 5 s', () => {
@@ -42,7 +42,7 @@ describe('fatigue index', () => {
       { durationSec: 29, watts: 800 },
     ];
 
-    expect(analyze({ structure, segments }).fatigueIndexPct).toBe(20);
+    expect(analyzeRide({ structure, segments }).fatigueIndexPct).toBe(20);
   });
 
   it.each([
@@ -53,25 +53,25 @@ describe('fatigue index', () => {
   ])('of %i s at constant power is %s', (workSec, expected) => {
     const options = { structure: { ...structure, workSec }, segments: [{ durationSec: workSec }] };
 
-    expect(analyze(options).fatigueIndexPct).toBe(expected);
+    expect(analyzeRide(options).fatigueIndexPct).toBe(expected);
   });
 
   it('is null when a sample is missing', () => {
     const segments = [{ durationSec: 29 }, { durationSec: 1, watts: null }];
 
-    expect(analyze({ structure, segments }).fatigueIndexPct).toBeNull();
+    expect(analyzeRide({ structure, segments }).fatigueIndexPct).toBeNull();
   });
 
   it('is null when the interval holds a pause', () => {
     const pauses = [{ atSec: 15, durationMs: 1000 }];
 
-    expect(analyze({ structure, segments: sprint, pauses }).fatigueIndexPct).toBeNull();
+    expect(analyzeRide({ structure, segments: sprint, pauses }).fatigueIndexPct).toBeNull();
   });
 
   it('of a ride is the mean over its rounds', () => {
     const segments = [...sprint, { durationSec: 30 }];
 
-    expect(analyze({ structure: { ...structure, rounds: 2 }, segments }).fatigueIndexPct).toBe(20);
+    expect(analyzeRide({ structure: { ...structure, rounds: 2 }, segments }).fatigueIndexPct).toBe(20);
   });
 });
 
@@ -81,28 +81,28 @@ describe('heart rate recovery', () => {
   const segments = [work, { durationSec: 59, hr: 150 }, { durationSec: 1, hr: 138 }];
 
   it('is the fall over 60 s of rest and cool-down', () => {
-    expect(analyze({ structure, segments }).hrRecoveryBpm).toBe(32);
+    expect(analyzeRide({ structure, segments }).hrRecoveryBpm).toBe(32);
   });
 
   it('is null when the ride ends before 60 s', () => {
-    expect(analyze({ structure, segments: segments.slice(0, 2) }).hrRecoveryBpm).toBeNull();
+    expect(analyzeRide({ structure, segments: segments.slice(0, 2) }).hrRecoveryBpm).toBeNull();
   });
 
   it.each([
     [59, null],
     [60, 32],
   ])('with the next round after %i s is %s', (restSec, expected) => {
-    expect(analyze({ structure: buildStructure({ restSec }), segments }).hrRecoveryBpm).toBe(expected);
+    expect(analyzeRide({ structure: buildStructure({ restSec }), segments }).hrRecoveryBpm).toBe(expected);
   });
 
   it('is null when a pause lengthened the rest', () => {
     expect(
-      analyze({ structure, segments, pauses: [{ atSec: 20, durationMs: 1000 }] }).hrRecoveryBpm,
+      analyzeRide({ structure, segments, pauses: [{ atSec: 20, durationMs: 1000 }] }).hrRecoveryBpm,
     ).toBeNull();
   });
 
   it('is null without the later reading', () => {
-    expect(analyze({ structure, segments: [work, { durationSec: 60 }] }).hrRecoveryBpm).toBeNull();
+    expect(analyzeRide({ structure, segments: [work, { durationSec: 60 }] }).hrRecoveryBpm).toBeNull();
   });
 
   it('belongs to the work interval and to the rest directly after it', () => {
@@ -121,7 +121,7 @@ describe('aerobic drift', () => {
   ];
 
   it('is 4.8 % for 200 W at 140 and then 147 bpm', () => {
-    expect(analyze({ segments: steadyRide }).aerobicDriftPct).toBeCloseTo(4.8, 1);
+    expect(analyzeRide({ segments: steadyRide }).aerobicDriftPct).toBeCloseTo(4.8, 1);
   });
 
   it('leaves out the warm-up and the cool-down', () => {
@@ -134,11 +134,11 @@ describe('aerobic drift', () => {
     });
     const segments = [{ durationSec: 300, hr: 90 }, ...steadyRide, { durationSec: 300, watts: 40, hr: 120 }];
 
-    expect(analyze({ structure, segments }).aerobicDriftPct).toBeCloseTo(4.8, 1);
+    expect(analyzeRide({ structure, segments }).aerobicDriftPct).toBeCloseTo(4.8, 1);
   });
 
   it('needs 20 minutes', () => {
-    expect(analyze({ segments: [{ durationSec: 1199, hr: 140 }] }).aerobicDriftPct).toBeNull();
+    expect(analyzeRide({ segments: [{ durationSec: 1199, hr: 140 }] }).aerobicDriftPct).toBeNull();
   });
 
   it.each([
@@ -147,12 +147,12 @@ describe('aerobic drift', () => {
   ])('with no heart rate in %i of 1,200 samples is %s', (gapSec, expected) => {
     const segments = [{ durationSec: gapSec }, { durationSec: 1200 - gapSec, hr: 140 }];
 
-    expect(analyze({ segments }).aerobicDriftPct).toBe(expected);
+    expect(analyzeRide({ segments }).aerobicDriftPct).toBe(expected);
   });
 
   it('is null for a workout of several rounds', () => {
     const structure = buildStructure({ rounds: 2, workSec: 600, restSec: 0 });
 
-    expect(analyze({ structure, segments: steadyRide }).aerobicDriftPct).toBeNull();
+    expect(analyzeRide({ structure, segments: steadyRide }).aerobicDriftPct).toBeNull();
   });
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { buildSessionDetail, type RideOptions } from '@/test/support/buildRecording';
+import { startFreeRide } from '@/test/support/launchRideFixture';
 
 import { BEST_SIZES } from '../bests';
 import type { Best, SessionDetail } from '../session';
@@ -88,5 +89,32 @@ describe('best calories', () => {
     const pauses = [{ atSec: 120, durationMs: 1000 }];
 
     expect(findBestValue({ segments: sprintRide, pauses }, 'time', 50)).toBeNull();
+  });
+});
+
+describe('a recorded ride at 1 cal/s whose bike goes silent for 8 s after a 900 W packet', () => {
+  let detail: SessionDetail;
+
+  beforeAll(async () => {
+    const fixture = await startFreeRide();
+    await fixture.pedalSeconds(30);
+    await fixture.pedalSeconds(1, { watts: 900 });
+    await fixture.clock.advance(8000);
+    fixture.counters.totalCalories += 8;
+    await fixture.pedalSeconds(80);
+    detail = await fixture.endRide();
+    fixture.app.stop();
+  });
+
+  it('counts that packet for one second of best power', () => {
+    expect(getBestValue(detail, 'power', 5)).toBe((4 * 200 + 900) / 5);
+  });
+
+  it('gains no calories in 60 s', () => {
+    expect(getBestValue(detail, 'calories', 60)).toBe(60);
+  });
+
+  it('gains no time for 50 calories', () => {
+    expect(getBestValue(detail, 'time', 50)).toBe(50);
   });
 });

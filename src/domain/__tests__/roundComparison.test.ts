@@ -25,6 +25,12 @@ describe('compareWithOtherRounds', () => {
     expect(compareFirstRound(segments, 'avgWatts')?.otherMean).toBe(450);
   });
 
+  it('leaves out the calories of a round with no bike data', () => {
+    const segments = [...THREE_ROUNDS.slice(0, 4), { durationSec: 30, watts: null }];
+
+    expect(compareFirstRound(segments, 'calories')).toEqual({ value: 5, otherMean: 5 });
+  });
+
   it('is null when no other round has the value', () => {
     expect(compareFirstRound(THREE_ROUNDS, 'avgHr')).toBeNull();
   });

@@ -11,26 +11,26 @@ import {
 
 import { getSum } from '../statistics';
 
-const summarize = (options: RideOptions) => buildSessionDetail(options).session;
+const summarizeRide = (options: RideOptions) => buildSessionDetail(options).session;
 
 const summarizeRounds = (roundWatts: (number | null)[], structure = buildStructure()) =>
-  summarize({ structure, segments: buildRoundSegments(roundWatts.map((watts) => ({ watts }))) });
+  summarizeRide({ structure, segments: buildRoundSegments(roundWatts.map((watts) => ({ watts }))) });
 
 describe('averages and maxima', () => {
   it('counts 0 W and 0 rpm', () => {
-    const session = summarize({ segments: [{ durationSec: 10 }, { durationSec: 10, watts: 0, rpm: 0 }] });
+    const session = summarizeRide({ segments: [{ durationSec: 10 }, { durationSec: 10, watts: 0, rpm: 0 }] });
 
     expect(session).toMatchObject({ avgWatts: 100, maxWatts: 200, avgRpm: 30, maxRpm: 60 });
   });
 
   it('leaves out missing samples', () => {
-    const session = summarize({ segments: [{ durationSec: 10 }, { durationSec: 10, watts: null }] });
+    const session = summarizeRide({ segments: [{ durationSec: 10 }, { durationSec: 10, watts: null }] });
 
     expect(session).toMatchObject({ avgWatts: 200, avgRpm: 60 });
   });
 
   it('returns null avgHr when no sample has a heart rate', () => {
-    expect(summarize({ segments: [{ durationSec: 10 }] })).toMatchObject({ avgHr: null, maxHr: null });
+    expect(summarizeRide({ segments: [{ durationSec: 10 }] })).toMatchObject({ avgHr: null, maxHr: null });
   });
 
   it('rounds avgHr', () => {
@@ -39,11 +39,11 @@ describe('averages and maxima', () => {
       { durationSec: 2, hr: 141 },
     ];
 
-    expect(summarize({ segments }).avgHr).toBe(141);
+    expect(summarizeRide({ segments }).avgHr).toBe(141);
   });
 
   it('returns totals of 0 for a ride with no samples', () => {
-    expect(summarize({ segments: [] })).toMatchObject({
+    expect(summarizeRide({ segments: [] })).toMatchObject({
       activeSec: 0,
       calories: 0,
       distanceM: 0,
@@ -62,7 +62,7 @@ describe('averages and maxima', () => {
       { durationSec: 10, watts: null, hr: 90 },
     ];
 
-    expect(summarize({ segments }).wattsPerBpm).toBe(1.5);
+    expect(summarizeRide({ segments }).wattsPerBpm).toBe(1.5);
   });
 });
 
@@ -70,19 +70,29 @@ describe('time in ranges', () => {
   const segments = [113, 114, 133, 134, 152, 171, 172].map((hr) => ({ durationSec: 1, hr }));
 
   it('counts a zone bound in the zone below it', () => {
-    expect(summarize({ segments }).timeInZoneSec).toEqual([2, 1, 2, 1, 1]);
+    expect(summarizeRide({ segments }).timeInZoneSec).toEqual([2, 1, 2, 1, 1]);
   });
 
   it('counts both Zone 2 bounds as in zone', () => {
-    expect(summarize({ mode: 'zone2', segments }).timeInZone2Sec).toBe(2);
+    expect(summarizeRide({ mode: 'zone2', segments }).timeInZone2Sec).toBe(2);
+  });
+
+  it('has a null timeInZone2Sec when no sample has a heart rate', () => {
+    expect(summarizeRide({ mode: 'zone2', segments: [{ durationSec: 10 }] }).timeInZone2Sec).toBeNull();
   });
 
   it('has no timeInZone2Sec outside Zone 2 mode', () => {
-    expect(summarize({ segments }).timeInZone2Sec).toBeNull();
+    expect(summarizeRide({ segments }).timeInZone2Sec).toBeNull();
   });
 
   it('counts the work seconds within tolerance of the target', () => {
     expect(summarizeRounds([52, 53, null], buildStructure({ targetWatts: 50 })).timeOnTargetSec).toBe(20);
+  });
+
+  it('has a null timeOnTargetSec when no work sample has watts', () => {
+    expect(
+      summarizeRounds([null, null, null], buildStructure({ targetWatts: 50 })).timeOnTargetSec,
+    ).toBeNull();
   });
 });
 
@@ -90,13 +100,13 @@ describe('pauses', () => {
   const segments = [{ durationSec: 60 }];
 
   it('adds a pause to pausedSec and endedAt', () => {
-    const session = summarize({ segments, pauses: [{ atSec: 30, durationMs: 12_400 }] });
+    const session = summarizeRide({ segments, pauses: [{ atSec: 30, durationMs: 12_400 }] });
 
     expect(session).toMatchObject({ activeSec: 60, pausedSec: 12, endedAt: RIDE_START_MS + 72_400 });
   });
 
   it('does not count a pause with no sample after it', () => {
-    const session = summarize({ segments, pauses: [{ atSec: 60, durationMs: 12_000 }] });
+    const session = summarizeRide({ segments, pauses: [{ atSec: 60, durationMs: 12_000 }] });
 
     expect(session).toMatchObject({ pausedSec: 0, endedAt: RIDE_START_MS + 60_000 });
   });
@@ -137,7 +147,7 @@ describe('consistency', () => {
       { kind: 'work', round: 2, durationSec, endReason: 'end' },
     ]);
 
-    const session = summarize({
+    const session = summarizeRide({
       structure: buildStructure(),
       boundaries,
       segments: [{ durationSec: 20 + durationSec }],

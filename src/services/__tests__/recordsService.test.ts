@@ -32,7 +32,7 @@ function buildTimedAttempt(durationSec: number): RideOptions {
 }
 
 /** `rides[n]` is saved as `day-n`, n days after the first. */
-async function setUp(rides: RideOptions[]) {
+async function createRecordsFixture(rides: RideOptions[]) {
   const { database, queue } = await openTestDatabase();
   const sessionRepository = createSessionRepository(queue);
   const details = rides.map((ride, day) =>
@@ -48,7 +48,7 @@ async function setUp(rides: RideOptions[]) {
 
 describe('getRecords', () => {
   it('is empty with no rides', async () => {
-    const { records } = await setUp([]);
+    const { records } = await createRecordsFixture([]);
 
     expect(await records.getRecords(RIDE_START_MS)).toEqual({
       power: [],
@@ -59,7 +59,7 @@ describe('getRecords', () => {
   });
 
   it('gives an equalled power record to the earlier ride', async () => {
-    const { records } = await setUp([buildSprint(500), buildSprint(900), buildSprint(900)]);
+    const { records } = await createRecordsFixture([buildSprint(500), buildSprint(900), buildSprint(900)]);
 
     const { power } = await records.getRecords(getStartMs(3));
 
@@ -69,7 +69,7 @@ describe('getRecords', () => {
   });
 
   it('limits recentPower to the last 90 days', async () => {
-    const { records } = await setUp([buildSprint(900), buildSprint(700), buildSprint(500)]);
+    const { records } = await createRecordsFixture([buildSprint(900), buildSprint(700), buildSprint(500)]);
 
     const { recentPower } = await records.getRecords(getStartMs(91));
 
@@ -77,7 +77,7 @@ describe('getRecords', () => {
   });
 
   it('holds the most calories in a time and the least time for calories', async () => {
-    const { records } = await setUp([buildAttempt(1), buildAttempt(2), buildAttempt(0.75)]);
+    const { records } = await createRecordsFixture([buildAttempt(1), buildAttempt(2), buildAttempt(0.75)]);
 
     expect((await records.getRecords(getStartMs(3))).calories).toMatchObject([
       { kind: 'calories', size: 60, value: 120 },
@@ -87,7 +87,7 @@ describe('getRecords', () => {
   });
 
   it('holds the best score of each workout, most recently ridden first', async () => {
-    const { records } = await setUp([
+    const { records } = await createRecordsFixture([
       buildAttempt(1),
       buildTimedAttempt(110),
       buildTimedAttempt(120),
@@ -106,7 +106,10 @@ describe('getRecords', () => {
   });
 
   it('restores the previous records when a ride is deleted', async () => {
-    const { records, sessionRepository } = await setUp([buildAttempt(0.5), buildAttempt(1, 400)]);
+    const { records, sessionRepository } = await createRecordsFixture([
+      buildAttempt(0.5),
+      buildAttempt(1, 400),
+    ]);
 
     await sessionRepository.deleteSession('day-1');
 
@@ -117,7 +120,7 @@ describe('getRecords', () => {
   });
 
   it('does not read the samples table', async () => {
-    const { records, database } = await setUp([buildAttempt(1)]);
+    const { records, database } = await createRecordsFixture([buildAttempt(1)]);
 
     await database.execute('DROP TABLE samples');
 
@@ -129,19 +132,22 @@ describe('getNewRecords', () => {
   const NO_RECORDS = { bests: [], score: null };
 
   it('finds none in a first attempt', async () => {
-    const { records } = await setUp([buildAttempt(1)]);
+    const { records } = await createRecordsFixture([buildAttempt(1)]);
 
     expect(await records.getNewRecords('day-0')).toEqual(NO_RECORDS);
   });
 
   it('finds none in a ride that equals the record', async () => {
-    const { records } = await setUp([buildAttempt(1), buildAttempt(1)]);
+    const { records } = await createRecordsFixture([buildAttempt(1), buildAttempt(1)]);
 
     expect(await records.getNewRecords('day-1')).toEqual(NO_RECORDS);
   });
 
   it('leaves out a window that no earlier ride reached', async () => {
-    const { records } = await setUp([buildSprint(500), { segments: [{ durationSec: 60, watts: 600 }] }]);
+    const { records } = await createRecordsFixture([
+      buildSprint(500),
+      { segments: [{ durationSec: 60, watts: 600 }] },
+    ]);
 
     expect((await records.getNewRecords('day-1')).bests).toMatchObject([
       { best: { kind: 'power', size: 5, value: 600 }, previous: { value: 500, sessionId: 'day-0' } },
@@ -149,7 +155,7 @@ describe('getNewRecords', () => {
   });
 
   it('finds a better score', async () => {
-    const { records } = await setUp([buildAttempt(0.5), buildAttempt(1)]);
+    const { records } = await createRecordsFixture([buildAttempt(0.5), buildAttempt(1)]);
 
     expect((await records.getNewRecords('day-1')).score).toMatchObject({
       score: { value: 60 },
@@ -158,7 +164,7 @@ describe('getNewRecords', () => {
   });
 
   it('finds no score in a paused attempt', async () => {
-    const { records } = await setUp([
+    const { records } = await createRecordsFixture([
       buildAttempt(0.5),
       { ...buildAttempt(1), pauses: [{ atSec: 25, durationMs: 60_000 }] },
     ]);
@@ -167,7 +173,7 @@ describe('getNewRecords', () => {
   });
 
   it('compares by start time, whatever the order of saving', async () => {
-    const { records } = await setUp([
+    const { records } = await createRecordsFixture([
       buildSprint(600),
       buildSprint(900),
       { ...buildSprint(500), startedAt: getStartMs(-1) },
@@ -181,14 +187,14 @@ describe('getNewRecords', () => {
 
 describe('getAttempts', () => {
   it('is null when only another structure was ridden', async () => {
-    const { records } = await setUp([buildAttempt(1)]);
+    const { records } = await createRecordsFixture([buildAttempt(1)]);
 
     expect(await records.getAttempts(buildStructure({ rounds: 4 }))).toBeNull();
   });
 
   it('returns the best and the latest ranked attempt', async () => {
     const endedEarly = { structure, segments: [{ durationSec: 70, caloriesPerSec: 2 }] };
-    const { records } = await setUp([buildAttempt(1), buildAttempt(0.5), endedEarly]);
+    const { records } = await createRecordsFixture([buildAttempt(1), buildAttempt(0.5), endedEarly]);
 
     expect(await records.getAttempts(structure)).toMatchObject({
       best: { id: 'day-0' },
@@ -197,7 +203,7 @@ describe('getAttempts', () => {
   });
 
   it('breaks a tie on calories by work energy', async () => {
-    const { records } = await setUp([buildAttempt(1, 200), buildAttempt(1, 201)]);
+    const { records } = await createRecordsFixture([buildAttempt(1, 200), buildAttempt(1, 201)]);
 
     expect((await records.getAttempts(structure))?.best.id).toBe('day-1');
   });
@@ -205,7 +211,11 @@ describe('getAttempts', () => {
 
 describe('getBestOtherAttempt', () => {
   it('returns the second best for the best attempt, and the best for every other', async () => {
-    const { records, sessions } = await setUp([buildAttempt(0.25), buildAttempt(1), buildAttempt(0.5)]);
+    const { records, sessions } = await createRecordsFixture([
+      buildAttempt(0.25),
+      buildAttempt(1),
+      buildAttempt(0.5),
+    ]);
 
     const attempts = await Promise.all(sessions.map(records.getBestOtherAttempt));
 
@@ -215,19 +225,19 @@ describe('getBestOtherAttempt', () => {
 
 describe('getRecordSessionIds', () => {
   it('leaves out a first attempt', async () => {
-    const { records } = await setUp([buildAttempt(1), buildAttempt(0.5)]);
+    const { records } = await createRecordsFixture([buildAttempt(1), buildAttempt(0.5)]);
 
     expect(await records.getRecordSessionIds()).toEqual(new Set());
   });
 
   it('holds only the ride that has the record now', async () => {
-    const { records } = await setUp([buildSprint(500), buildSprint(600), buildSprint(700)]);
+    const { records } = await createRecordsFixture([buildSprint(500), buildSprint(600), buildSprint(700)]);
 
     expect(await records.getRecordSessionIds()).toEqual(new Set(['day-2']));
   });
 
   it('includes a ride that has only the best score', async () => {
-    const { records } = await setUp([buildTimedAttempt(120), buildTimedAttempt(110)]);
+    const { records } = await createRecordsFixture([buildTimedAttempt(120), buildTimedAttempt(110)]);
 
     expect(await records.getRecordSessionIds()).toEqual(new Set(['day-1']));
   });

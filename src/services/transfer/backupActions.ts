@@ -1,6 +1,5 @@
 import type { BackupRepository } from '@/src/db/backupRepository';
-import type { RestoreOptions } from '@/src/db/backupMerge';
-import type { BackupPreview, RestoreResult } from '@/src/domain/transfer';
+import type { BackupPreview, RestoreOptions, RestoreResult, SharedBackup } from '@/src/domain/transfer';
 import type { Clock } from '@/src/utils/clock';
 
 import type { DataChanges } from '../dataChanges';
@@ -16,6 +15,8 @@ export interface BackupDependencies {
   fileTransfer: FileTransfer;
   clock: Clock;
   dataChanges: DataChanges;
+  /** Throws `TransferRefusedError` while a ride is being recorded. */
+  assertNoRideInProgress(): void;
   /** Called after a restore has replaced the stored settings. */
   onSettingsRestored(): Promise<void>;
 }
@@ -48,7 +49,10 @@ export function createBackupActions(dependencies: BackupDependencies) {
       if (pickedFile.sizeBytes !== null) checkBackupSize(pickedFile.sizeBytes);
       await pickedFile.copyTo(RESTORE_FILE_NAME);
       checkBackupHeader(await fileTransfer.readFileStart(RESTORE_FILE_NAME, HEADER_SIZE_BYTES));
-      return await backupRepository.inspectBackup(await fileTransfer.resolvePath(RESTORE_FILE_NAME));
+      const preview = await backupRepository.inspectBackup(await fileTransfer.resolvePath(RESTORE_FILE_NAME));
+      // The inspection of a large file takes long enough for the rider to start a ride.
+      dependencies.assertNoRideInProgress();
+      return preview;
     } catch (error) {
       await removeRestoreFile();
       throw error;
@@ -60,11 +64,15 @@ export function createBackupActions(dependencies: BackupDependencies) {
   return {
     removeRestoreFile,
 
-    async backUp(): Promise<void> {
+    async backUp(): Promise<SharedBackup> {
       const createdAt = clock.getWallClockMs();
       const fileName = getBackupFileName(createdAt);
       await writeBackupFile(fileName, createdAt);
       await fileTransfer.shareFile(fileName, FILE_TYPES.backup);
+      return { createdAt };
+    },
+
+    async confirmBackup({ createdAt }: SharedBackup): Promise<void> {
       await backupRepository.setLastBackupAt(createdAt);
       dataChanges.emit('backupStatus');
     },

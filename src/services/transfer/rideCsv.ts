@@ -1,3 +1,4 @@
+import { getRangeEndSec } from '@/src/domain/samples';
 import type { Interval, Sample, SessionDetail } from '@/src/domain/session';
 import { getSampleTimesMs } from '@/src/domain/timeline';
 import { INTERVAL_KIND_LABELS } from '@/src/utils/labels';
@@ -13,7 +14,7 @@ export function formatRideCsv(detail: SessionDetail): string {
   const sampleTimes = getSampleTimesMs(detail).map((timeMs) => new Date(timeMs));
   const intervalBySec = new Array<Interval | undefined>(detail.samples.length);
   for (const interval of detail.intervals) {
-    intervalBySec.fill(interval, interval.startSec, interval.startSec + interval.durationSec);
+    intervalBySec.fill(interval, interval.startSec, getRangeEndSec(interval));
   }
 
   const columns: CsvColumn<Sample>[] = [

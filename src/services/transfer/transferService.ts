@@ -1,12 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { RestoreOptions } from '@/src/db/backupMerge';
 import type { EraseRepository } from '@/src/db/eraseRepository';
 import {
   TransferRefusedError,
   type BackupPreview,
   type BackupStatus,
+  type RestoreOptions,
   type RestoreResult,
+  type SharedBackup,
 } from '@/src/domain/transfer';
 import type { ReadonlyStore } from '@/src/utils/readonlyStore';
 
@@ -24,7 +25,8 @@ export interface TransferState {
   activity: TransferActivity | null;
 }
 
-interface TransferDependencies extends ExportDependencies, BackupDependencies {
+interface TransferDependencies
+  extends ExportDependencies, Omit<BackupDependencies, 'assertNoRideInProgress'> {
   eraseRepository: EraseRepository;
   isRideInProgress(): boolean;
   /** Called after Delete all data, to return everything held in memory to its first-run state. */
@@ -41,7 +43,10 @@ export interface TransferService {
   start(): Promise<void>;
   shareRide(sessionId: string, fileFormat: RideFileFormat): Promise<void | null>;
   exportHistory(): Promise<void | null>;
-  backUp(): Promise<void | null>;
+  /** Resolves when the share sheet closes. It does not report a cancellation, so no backup is recorded yet. */
+  backUp(): Promise<SharedBackup | null>;
+  /** Records `backup` as the last one, once the rider says that the file was saved. */
+  confirmBackup(backup: SharedBackup): Promise<void>;
   /** Also resolves to null when the rider cancels. Follow a preview with `restoreBackup` or `cancelRestore`. */
   pickBackup(): Promise<BackupPreview | null>;
   restoreBackup(options: RestoreOptions): Promise<RestoreResult | null>;
@@ -56,7 +61,12 @@ export function createTransferService(dependencies: TransferDependencies): Trans
   const { backupRepository, eraseRepository, fileTransfer, clock, dataChanges } = dependencies;
   const store = createStore<TransferState>(() => ({ activity: null }));
   const exportActions = createExportActions(dependencies);
-  const backupActions = createBackupActions(dependencies);
+  const backupActions = createBackupActions({ ...dependencies, assertNoRideInProgress });
+
+  function assertNoRideInProgress(): void {
+    if (dependencies.isRideInProgress())
+      throw new TransferRefusedError('rideInProgress', 'a ride is in progress');
+  }
 
   async function runActivity<Result>(activity: TransferActivity, task: () => Promise<Result>) {
     if (store.getState().activity !== null) return null;
@@ -70,9 +80,7 @@ export function createTransferService(dependencies: TransferDependencies): Trans
 
   /** These activities hold the query queue for seconds, during which a ride could not write its samples. */
   async function runBetweenRides<Result>(activity: TransferActivity, task: () => Promise<Result>) {
-    if (dependencies.isRideInProgress()) {
-      throw new TransferRefusedError('rideInProgress', `activity ${activity} cannot run during a ride`);
-    }
+    assertNoRideInProgress();
     return runActivity(activity, task);
   }
 
@@ -95,6 +103,7 @@ export function createTransferService(dependencies: TransferDependencies): Trans
       runActivity('sharingRide', () => exportActions.shareRide(sessionId, fileFormat)),
     exportHistory: () => runActivity('exportingHistory', exportActions.exportHistory),
     backUp: () => runBetweenRides('backingUp', backupActions.backUp),
+    confirmBackup: backupActions.confirmBackup,
     pickBackup: () => runBetweenRides('readingBackup', backupActions.pickBackup),
     restoreBackup: (options) =>
       runBetweenRides('restoring', () => backupActions.restorePickedBackup(options)),

@@ -69,6 +69,15 @@ describe('pickBackup', () => {
     });
   });
 
+  it('is refused and keeps no file when a ride starts during the inspection', async () => {
+    const preview = phone.pickBackup(await oldPhone.createBackup());
+
+    phone.ride.isInProgress = true;
+
+    await expect(preview).rejects.toMatchObject({ reason: 'rideInProgress' });
+    expect(phone.fileTransfer.listFileNames()).toEqual([]);
+  });
+
   it('resolves to null when the rider cancels the picker', async () => {
     expect(await phone.pickBackup(null)).toBeNull();
   });
@@ -90,7 +99,7 @@ describe('restoreBackup', () => {
     await phone.saveRide({ id: 'local-2' });
     const localRide = await phone.sessionRepository.getSessionDetail('local-2');
 
-    await phone.restore(await oldPhone.createBackup());
+    await phone.restoreFile(await oldPhone.createBackup());
 
     expect(await phone.sessionRepository.getSessionDetail('local-2')).toEqual(localRide);
     expect(await phone.sessionRepository.getSessionDetail('intervals')).toEqual(
@@ -102,7 +111,7 @@ describe('restoreBackup', () => {
     await phone.saveRide({ id: 'intervals' });
     const localRide = await phone.sessionRepository.getSessionDetail('intervals');
 
-    const result = await phone.restore(await oldPhone.createBackup());
+    const result = await phone.restoreFile(await oldPhone.createBackup());
 
     expect(result).toEqual({ addedRideCount: 1, addedWorkoutCount: 1 });
     expect(await phone.sessionRepository.getSessionDetail('intervals')).toEqual(localRide);
@@ -111,17 +120,17 @@ describe('restoreBackup', () => {
   it('leaves a workout that is already on the phone as it is', async () => {
     await phone.saveWorkout('workout', 'Renamed');
 
-    await phone.restore(await oldPhone.createBackup());
+    await phone.restoreFile(await oldPhone.createBackup());
 
     expect(await phone.database.selectRows('SELECT name FROM workouts')).toEqual([{ name: 'Renamed' }]);
   });
 
   it('changes nothing the second time', async () => {
     const backup = await oldPhone.createBackup();
-    await phone.restore(backup);
+    await phone.restoreFile(backup);
     const rowsBefore = await phone.selectRows();
 
-    const result = await phone.restore(backup);
+    const result = await phone.restoreFile(backup);
 
     expect(result).toEqual({ addedRideCount: 0, addedWorkoutCount: 0 });
     expect(await phone.selectRows()).toEqual(rowsBefore);
@@ -147,7 +156,7 @@ describe('restoreBackup', () => {
   );
 
   it('keeps the settings by default', async () => {
-    await phone.restore(await oldPhone.createBackup());
+    await phone.restoreFile(await oldPhone.createBackup());
 
     await phone.settings.load();
     expect(phone.settings.store.getState()).toEqual(DEFAULT_SETTINGS);
@@ -156,7 +165,7 @@ describe('restoreBackup', () => {
   it('replaces and publishes the settings when asked to', async () => {
     await phone.settings.update({ maxHr: 170 });
 
-    await phone.restore(await oldPhone.createBackup(), { shouldReplaceSettings: true });
+    await phone.restoreFile(await oldPhone.createBackup(), { shouldReplaceSettings: true });
 
     expect(phone.settings.store.getState()).toEqual({ ...DEFAULT_SETTINGS, units: 'imperial' });
   });
@@ -168,7 +177,7 @@ describe('restoreBackup', () => {
   ])('restores the health sync state %s as %s', async (storedState, expectedState) => {
     await oldPhone.database.run('UPDATE sessions SET health_sync_state = ?', [storedState]);
 
-    await phone.restore(await oldPhone.createBackup());
+    await phone.restoreFile(await oldPhone.createBackup());
 
     expect(await phone.sessionRepository.getSession('free')).toMatchObject({
       healthSyncState: expectedState,
@@ -179,13 +188,13 @@ describe('restoreBackup', () => {
     await phone.saveRide({ id: 'local' });
     await phone.database.run("UPDATE sessions SET health_sync_state = 'pending'");
 
-    await phone.restore(await oldPhone.createBackup());
+    await phone.restoreFile(await oldPhone.createBackup());
 
     expect(await phone.sessionRepository.getSession('local')).toMatchObject({ healthSyncState: 'pending' });
   });
 
   it('counts the file as the last backup when it holds every ride', async () => {
-    await phone.restore(await oldPhone.createBackup());
+    await phone.restoreFile(await oldPhone.createBackup());
 
     expect(await phone.transfer.getBackupStatus()).toMatchObject({
       lastBackupAt: oldPhone.clock.getWallClockMs(),
@@ -195,19 +204,19 @@ describe('restoreBackup', () => {
   it('does not count the file as a backup of rides that it lacks', async () => {
     await phone.saveRide({ id: 'local' });
 
-    await phone.restore(await oldPhone.createBackup());
+    await phone.restoreFile(await oldPhone.createBackup());
 
     expect(await phone.transfer.getBackupStatus()).toMatchObject({ lastBackupAt: null });
   });
 
   it('announces the new rides and workouts', async () => {
-    await phone.restore(await oldPhone.createBackup());
+    await phone.restoreFile(await oldPhone.createBackup());
 
     expect(phone.emittedTopics).toEqual(['sessions', 'workouts', 'backupStatus']);
   });
 
   it('removes its copy of the file', async () => {
-    await phone.restore(await oldPhone.createBackup());
+    await phone.restoreFile(await oldPhone.createBackup());
 
     expect(phone.fileTransfer.listFileNames()).toEqual([]);
   });
@@ -215,7 +224,7 @@ describe('restoreBackup', () => {
   it('leaves no second copy of the rides in the write-ahead log', async () => {
     const diskPhone = await createTransferFixture({ isOnDisk: true });
 
-    await diskPhone.restore(await oldPhone.createBackup());
+    await diskPhone.restoreFile(await oldPhone.createBackup());
 
     expect(statSync(`${diskPhone.database.filePath}-wal`).size).toBe(0);
   });

@@ -151,7 +151,7 @@ it('either names a refusal or restores readable rides, whichever byte is damaged
       damagedBackup[offset] ^= mask;
       await phone.transfer.deleteAllData();
 
-      const outcome = await phone.restore(damagedBackup).then(
+      const outcome = await phone.restoreFile(damagedBackup).then(
         () => phone.transfer.exportHistory().then(() => 'restored'),
         (error) => (error.reason ? 'refused' : error.message),
       );
@@ -164,5 +164,5 @@ it('either names a refusal or restores readable rides, whichever byte is damaged
 it('restores a valid backup after a refusal', async () => {
   await expectRefusal(await editBackup(backup, 'DROP TABLE pauses'), 'alteredSchema');
 
-  expect(await phone.restore(backup)).toEqual({ addedRideCount: 1, addedWorkoutCount: 1 });
+  expect(await phone.restoreFile(backup)).toEqual({ addedRideCount: 1, addedWorkoutCount: 1 });
 });

@@ -68,7 +68,7 @@ it('has identical rows after back up, Delete all data and restore', () =>
       const expectedRows = await phone.selectRows();
 
       await phone.transfer.deleteAllData();
-      await phone.restore(backup, { shouldReplaceSettings: true });
+      await phone.restoreFile(backup, { shouldReplaceSettings: true });
 
       expect(await phone.selectRows()).toEqual(expectedRows);
     }),
