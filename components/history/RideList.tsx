@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { BackupReminder } from '@/components/data/BackupReminder';
@@ -16,6 +16,8 @@ type ListItem = RideMonth | ListedRide;
 
 /** A new ride must push the list down, not appear above the visible rows. */
 const CONTENT_POSITION = { disabled: true };
+
+const DRAW_DISTANCE = 250;
 
 interface RideListProps {
   /** Newest first. */
@@ -44,6 +46,8 @@ function MonthHeader({ month, todayMs }: { month: RideMonth; todayMs: number }) 
 }
 
 export function RideList({ rides, recordIds, todayMs, selectedRides, onToggleSelection }: RideListProps) {
+  // Rows below the screen wait until the visible ones are painted.
+  const [drawDistance, setDrawDistance] = useState(0);
   const items = useMemo(
     () => groupRidesByMonth(rides).flatMap((month): ListItem[] => [month, ...month.rides]),
     [rides],
@@ -69,6 +73,8 @@ export function RideList({ rides, recordIds, todayMs, selectedRides, onToggleSel
       keyExtractor={getItemKey}
       getItemType={getItemType}
       maintainVisibleContentPosition={CONTENT_POSITION}
+      drawDistance={drawDistance}
+      onLoad={() => setDrawDistance(DRAW_DISTANCE)}
       showsVerticalScrollIndicator={false}
       ListHeaderComponent={
         selectedRides ? null : (

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Rect, Text } from 'react-native-svg';
+import Svg, { Path, Text } from 'react-native-svg';
 
 import { AXIS_FONT_SIZE, type ChartSize } from '@/components/charts/chartLayout';
 import { DAYS_PER_WEEK, type CalendarDay } from '@/src/domain/calendar';
@@ -12,6 +12,7 @@ const LEFT_MARGIN = 16;
 const TOP_MARGIN = 18;
 const ROW_HEIGHT = 15.5;
 const CELL_GAP = 3;
+const CELL_RADIUS = 3;
 const MONTH_LABEL_WIDTH = 24;
 const TAP_MAX_DISTANCE = 8;
 const WEEKDAY_LABELS = ['M', '', 'W', '', 'F', '', 'S'];
@@ -32,6 +33,26 @@ interface CalendarGridProps {
   onSelect: (day: CalendarDay | undefined) => void;
 }
 
+function findShade({ rideCount, activeSec }: CalendarDay) {
+  return rideCount === 0 ? undefined : DAY_SHADES.find(({ maxSec }) => activeSec < maxSec);
+}
+
+/** A rounded rectangle inside the slot whose top left corner is at `left`, `top`. */
+function buildCellPath(left: number, top: number, columnWidth: number): string {
+  const radius = CELL_RADIUS;
+  const edgeX = columnWidth - CELL_GAP - 2 * radius;
+  const edgeY = ROW_HEIGHT - CELL_GAP - 2 * radius;
+  const buildCorner = (signX: number, signY: number) =>
+    `a${radius},${radius} 0 0 1 ${signX * radius},${signY * radius}`;
+  return [
+    `M${left + CELL_GAP / 2 + radius},${top + CELL_GAP / 2}`,
+    `h${edgeX}${buildCorner(1, 1)}`,
+    `v${edgeY}${buildCorner(-1, 1)}`,
+    `h${-edgeX}${buildCorner(-1, -1)}`,
+    `v${-edgeY}${buildCorner(1, -1)}z`,
+  ].join('');
+}
+
 /** A column per week and a row per weekday. */
 export function CalendarGrid({ days, size, selectedDay, onSelect }: CalendarGridProps) {
   const colors = useThemeColors();
@@ -39,6 +60,12 @@ export function CalendarGrid({ days, size, selectedDay, onSelect }: CalendarGrid
   const getLeft = (dayIndex: number) => LEFT_MARGIN + Math.floor(dayIndex / DAYS_PER_WEEK) * columnWidth;
   const getTop = (dayIndex: number) => TOP_MARGIN + (dayIndex % DAYS_PER_WEEK) * ROW_HEIGHT;
   const labelStyle = { fill: colors.muted, fontFamily: FONT_FAMILIES.bold, fontSize: AXIS_FONT_SIZE };
+
+  /** One path per shade draws far faster than an element per day. */
+  const buildCellsPath = (isIncluded: (day: CalendarDay) => boolean) =>
+    days
+      .map((day, index) => (isIncluded(day) ? buildCellPath(getLeft(index), getTop(index), columnWidth) : ''))
+      .join('');
 
   const tap = Gesture.Tap()
     .runOnJS(true)
@@ -69,22 +96,21 @@ export function CalendarGrid({ days, size, selectedDay, onSelect }: CalendarGrid
                 </Text>
               ),
           )}
-          {days.map((day, index) => (
-            <Rect
-              key={day.startMs}
-              x={getLeft(index) + CELL_GAP / 2}
-              y={getTop(index) + CELL_GAP / 2}
-              width={columnWidth - CELL_GAP}
-              height={ROW_HEIGHT - CELL_GAP}
-              rx={3}
-              fill={day.rideCount > 0 ? colors.primary : colors.raised}
-              fillOpacity={
-                day.rideCount > 0 ? DAY_SHADES.find(({ maxSec }) => day.activeSec < maxSec)?.opacity : 1
-              }
-              stroke={colors.foreground}
-              strokeWidth={day === selectedDay ? 2 : 0}
+          <Path d={buildCellsPath((day) => day.rideCount === 0)} fill={colors.raised} />
+          {DAY_SHADES.map((shade) => (
+            <Path
+              key={shade.label}
+              d={buildCellsPath((day) => findShade(day) === shade)}
+              fill={colors.primary}
+              fillOpacity={shade.opacity}
             />
           ))}
+          <Path
+            d={buildCellsPath((day) => day === selectedDay)}
+            fill="none"
+            stroke={colors.foreground}
+            strokeWidth={2}
+          />
         </Svg>
       </View>
     </GestureDetector>

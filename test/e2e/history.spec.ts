@@ -65,7 +65,9 @@ test('walks the sample history', async ({ page }) => {
   await test.step('a tap on the calendar reads its day', async () => {
     await selectView(page, 'Records');
     const calendar = page.getByRole('img', { name: /^Calendar with/ });
-    await calendar.locator('rect').nth(-2).click();
+    const { width, height } = await calendar.boundingBox();
+    // Saturday is the last cell but one of the last column.
+    await calendar.click({ position: { x: width - 8, y: height - 23 } });
     await expect(page.getByText(/^Yesterday · \d rides? · /)).toBeVisible();
   });
 
