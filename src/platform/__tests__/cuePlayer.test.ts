@@ -137,13 +137,21 @@ it('lets the last tone finish before it releases the players', async () => {
   expect(players.filter((player) => player.isReleased)).toEqual([]);
 });
 
-it('releases every player and the audio session', async () => {
+it('releases every player', async () => {
   const cuePlayer = await prepareCuePlayer();
 
   cuePlayer.release();
   await jest.runAllTimersAsync();
 
   expect(players.map((player) => player.isReleased)).toEqual(CUE_KINDS.map(() => true));
+});
+
+it('deactivates the audio session on release', async () => {
+  const cuePlayer = await prepareCuePlayer();
+
+  cuePlayer.release();
+  await jest.runAllTimersAsync();
+
   expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(false);
 });
 

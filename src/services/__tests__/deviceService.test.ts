@@ -1,4 +1,4 @@
-import { encodeEchoBikePacket } from '@/dev/bluetooth/packetEncoders';
+import { encodeEchoBikePacket, encodeHeartRatePacket } from '@/dev/bluetooth/packetEncoders';
 import { createSimulatedDevices } from '@/dev/bluetooth/simulatedDevices';
 import { FakeAppState } from '@/dev/FakeAppState';
 import { VirtualClock } from '@/dev/VirtualClock';
@@ -131,12 +131,19 @@ describe('pairing', () => {
     expect(listener).toHaveBeenCalledWith({ bpm: 140 });
   });
 
-  it('disconnects and deletes a forgotten device', async () => {
-    const { service, strap, bike, getStates } = await setUpConnected();
+  it('disconnects a forgotten device', async () => {
+    const { service, bike, getStates } = await setUpConnected();
 
     await service.forgetDevice(bike.device.id);
 
     expect(getStates()).toEqual(['off', 'connected']);
+  });
+
+  it('deletes a forgotten device', async () => {
+    const { service, strap, bike } = await setUpConnected();
+
+    await service.forgetDevice(bike.device.id);
+
     expect(service.rememberedStore.getState().devices).toMatchObject([strap.device]);
   });
 
@@ -218,6 +225,15 @@ describe('background', () => {
     expect(getStates()).toEqual(['connected', 'connected']);
   });
 
+  it('connects nothing when the process starts in the background', async () => {
+    const { appState, launch, getStates } = await setUp({ remembered: ['bike', 'strap'] });
+    appState.setForeground(false);
+
+    await launch();
+
+    expect(getStates()).toEqual(['off', 'off']);
+  });
+
   it('holds the devices until a minute after the ride ends', async () => {
     const { clock, appState, service, getStates } = await setUpConnected();
     service.setRideActive(true);
@@ -244,6 +260,42 @@ describe('during a ride', () => {
     await clock.advance(4000);
 
     expect(getStates()).toEqual(['connected', 'connected']);
+  });
+
+  it('treats Bluetooth off as a loss when the system reports no disconnect', async () => {
+    const { service, bleTransport, bike, getStates } = await setUpConnected();
+    service.setRideActive(true);
+    jest.spyOn(bike.peripheral, 'dropLink').mockImplementation(() => undefined);
+
+    bleTransport.setState('poweredOff');
+
+    expect(getStates()).toEqual(['lost', 'lost']);
+  });
+
+  it('still retries a strap that has been lost for 30 minutes', async () => {
+    const { clock, service, strap, getStates } = await setUpConnected();
+    service.setRideActive(true);
+    strap.drop();
+    await clock.advance(30 * 60_000);
+
+    strap.restore();
+    await clock.advance(4000);
+
+    expect(getStates()).toEqual(['connected', 'connected']);
+  });
+
+  it('retries the bike on strap packets when no timer fires', async () => {
+    const { clock, service, bike, strap } = await setUpConnected();
+    service.setRideActive(true);
+    bike.drop();
+    await clock.advance(0);
+    bike.restore();
+
+    clock.advanceWithoutTimers(3000);
+    strap.peripheral.notify(encodeHeartRatePacket(140));
+    await new Promise(setImmediate);
+
+    expect(bike.peripheral.isConnected()).toBe(true);
   });
 
   it('retries the bike when Bluetooth is switched on and no timer fires', async () => {

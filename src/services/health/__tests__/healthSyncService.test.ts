@@ -148,12 +148,19 @@ describe('with permission', () => {
 });
 
 describe('when the store fails', () => {
-  it('marks the ride failed, with no prompt', async () => {
+  it('marks the ride failed', async () => {
     const { finishRide, service } = await startHealthSync('fail');
 
     await finishRide();
 
     expect(await service.getSyncState(RIDE_ID)).toBe('failed');
+  });
+
+  it('shows no prompt', async () => {
+    const { finishRide, service } = await startHealthSync('fail');
+
+    await finishRide();
+
     expect(service.store.getState().isPromptDue).toBe(false);
   });
 
@@ -282,6 +289,19 @@ describe('without permission', () => {
     await setForeground(true);
 
     expect(await service.getSyncState(RIDE_ID)).toBe('saved');
+  });
+
+  it('does not save a refused ride after sync has been switched off and on', async () => {
+    const { finishRide, settingsStore, healthSink, setForeground } = await startHealthSync('deny');
+    await finishRide();
+    settingsStore.setState({ healthSync: false });
+    await setForeground(true);
+
+    settingsStore.setState({ healthSync: true });
+    healthSink.setBehavior('grant');
+    await setForeground(true);
+
+    expect(healthSink.saveCount).toBe(0);
   });
 
   it('shares one request between concurrent callers', async () => {
