@@ -16,8 +16,8 @@ interface Icon {
   /** The mark's width as a percentage of the image's. */
   markPct: number;
   color: string;
-  /** CSS declarations for the ground. Transparent when omitted. */
-  groundCss?: string;
+  /** CSS declarations for the background. Transparent when omitted. */
+  backgroundCss?: string;
 }
 
 const ICONS: Icon[] = [
@@ -26,7 +26,7 @@ const ICONS: Icon[] = [
     sizePx: 1024,
     markPct: 72,
     color: primary,
-    groundCss: `background: ${SLATE_GRADIENT}`,
+    backgroundCss: `background: ${SLATE_GRADIENT}`,
   },
   // A launcher can crop an adaptive icon to the central 61 %.
   { fileName: 'adaptive-icon.png', sizePx: 1024, markPct: 48, color: primary },
@@ -38,7 +38,7 @@ const ICONS: Icon[] = [
     sizePx: 96,
     markPct: 80,
     color: primary,
-    groundCss: `background: ${SLATE_GRADIENT}; border-radius: 22%`,
+    backgroundCss: `background: ${SLATE_GRADIENT}; border-radius: 22%`,
   },
 ];
 
@@ -47,11 +47,11 @@ async function generateIcons(): Promise<void> {
   const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
     const page = await browser.newPage();
-    for (const { fileName, sizePx, markPct, color, groundCss = '' } of ICONS) {
+    for (const { fileName, sizePx, markPct, color, backgroundCss = '' } of ICONS) {
       await page.setViewportSize({ width: sizePx, height: sizePx });
       await page.setContent(`
         <style>
-          main { position: fixed; inset: 0; display: grid; place-items: center; color: ${color}; ${groundCss} }
+          main { position: fixed; inset: 0; display: grid; place-items: center; color: ${color}; ${backgroundCss} }
           svg { width: ${markPct}% }
         </style>
         <main>${markSvg}</main>`);

@@ -10,7 +10,7 @@ export interface BluetoothStatus {
   state: BluetoothState | null;
 }
 
-/** Tracks the radio and the permission, and leaves the transport untouched until it is asked to look. */
+/** Tracks the radio and the permission, and does not use the transport before the first method call. */
 export function createBluetoothAccess(bleTransport: BleTransport) {
   const store = createStore<BluetoothStatus>(() => ({ state: null }));
   let unsubscribe: Unsubscribe | undefined;

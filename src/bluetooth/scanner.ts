@@ -26,7 +26,7 @@ export interface ScanStatus {
   results: readonly ScanResult[];
 }
 
-interface Sighting extends Advertisement {
+interface MergedAdvertisement extends Advertisement {
   publishedAtMs: number;
 }
 
@@ -34,7 +34,7 @@ const IDLE_STATUS: ScanStatus = { phase: 'idle', results: [] };
 
 export function createScanner({ bleTransport, clock }: { bleTransport: BleTransport; clock: Clock }) {
   const store = createStore<ScanStatus>(() => IDLE_STATUS);
-  const sightings = new Map<string, Sighting>();
+  const advertisementsById = new Map<string, MergedAdvertisement>();
   let releaseScan: (() => void) | undefined;
 
   function publishResult(result: ScanResult): void {
@@ -50,7 +50,7 @@ export function createScanner({ bleTransport, clock }: { bleTransport: BleTransp
   function handleAdvertisement(advertisement: Advertisement): void {
     const { id } = advertisement;
     const nowMs = clock.getMonotonicMs();
-    const previous = sightings.get(id);
+    const previous = advertisementsById.get(id);
     // A device's name and its services can arrive in different packets.
     const name = advertisement.name ?? previous?.name ?? null;
     const serviceUuids = [...new Set([...(previous?.serviceUuids ?? []), ...advertisement.serviceUuids])];
@@ -59,7 +59,7 @@ export function createScanner({ bleTransport, clock }: { bleTransport: BleTransp
     const isOnlyRssiNew = previous?.name === name && previous.serviceUuids.length === serviceUuids.length;
     if (isOnlyRssiNew && nowMs - previous.publishedAtMs < RSSI_UPDATE_INTERVAL_MS) return;
 
-    sightings.set(id, { id, name, serviceUuids, rssiDbm, publishedAtMs: nowMs });
+    advertisementsById.set(id, { id, name, serviceUuids, rssiDbm, publishedAtMs: nowMs });
     const kind = classifyDevice({ name, serviceUuids });
     if (kind) publishResult({ id, kind, rssiDbm, name: name ?? UNNAMED_HR_SOURCE_NAME });
   }
@@ -76,7 +76,7 @@ export function createScanner({ bleTransport, clock }: { bleTransport: BleTransp
     /** `rememberedDevices` are listed at once: a connected device does not advertise. */
     start(rememberedDevices: readonly Device[]): void {
       releaseScan?.();
-      sightings.clear();
+      advertisementsById.clear();
       store.setState({
         phase: 'scanning',
         results: rememberedDevices.map(({ id, name, kind }) => ({ id, name, kind, rssiDbm: null })),

@@ -3,10 +3,8 @@ import BackgroundService, { type BackgroundTaskOptions } from 'react-native-back
 
 import type { BackgroundTask, RideNotification } from '@/src/services/platformServices';
 
+import { ANDROID_12_API_LEVEL, ANDROID_13_API_LEVEL } from './androidApiLevels';
 import { runBestEffort } from './runBestEffort';
-
-const ANDROID_12_API_LEVEL = 31;
-const ANDROID_13_API_LEVEL = 33;
 
 /** Android kills the app if the service is stopped before it has shown its notification. */
 const STARTUP_DELAY_MS = 1000;
@@ -36,48 +34,51 @@ function waitForever(): Promise<void> {
 
 function createForegroundService(): BackgroundTask {
   /** The notification to show, or null when the service is to be stopped. */
-  let target: RideNotification | null = null;
+  let targetNotification: RideNotification | null = null;
   let lastStep: Promise<void> = Promise.resolve();
 
-  function enqueue(step: () => Promise<void>): void {
+  function enqueueStep(step: () => Promise<void>): void {
     lastStep = lastStep.then(step).catch(() => undefined);
   }
 
   async function showNotification(): Promise<void> {
-    if (!target || !BackgroundService.isRunning()) return;
-    await BackgroundService.updateNotification({ taskTitle: target.title, taskDesc: target.text });
+    if (!targetNotification || !BackgroundService.isRunning()) return;
+    await BackgroundService.updateNotification({
+      taskTitle: targetNotification.title,
+      taskDesc: targetNotification.text,
+    });
   }
 
   /** A refusal hides the notification and changes nothing else. */
   async function requestNotificationPermission(): Promise<void> {
     if (Number(Platform.Version) < ANDROID_13_API_LEVEL) return;
     await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
-    enqueue(showNotification);
+    enqueueStep(showNotification);
   }
 
   async function startService(): Promise<void> {
-    if (!target || BackgroundService.isRunning() || !(await canStartService())) return;
+    if (!targetNotification || BackgroundService.isRunning() || !(await canStartService())) return;
     await BackgroundService.start(waitForever, SERVICE_OPTIONS);
-    // The dialog comes after the start, which needs the activity in front, and is not awaited.
+    // The dialog comes after the start, which needs the activity in the foreground, and is not awaited.
     runBestEffort(requestNotificationPermission);
     await new Promise((resolve) => setTimeout(resolve, STARTUP_DELAY_MS));
   }
 
   return {
     start(notification) {
-      target = notification;
-      enqueue(startService);
-      enqueue(showNotification);
+      targetNotification = notification;
+      enqueueStep(startService);
+      enqueueStep(showNotification);
     },
     update(notification) {
-      if (!target) return;
-      target = notification;
-      enqueue(showNotification);
+      if (!targetNotification) return;
+      targetNotification = notification;
+      enqueueStep(showNotification);
     },
     stop() {
-      target = null;
-      enqueue(async () => {
-        if (!target) await BackgroundService.stop();
+      targetNotification = null;
+      enqueueStep(async () => {
+        if (!targetNotification) await BackgroundService.stop();
       });
     },
   };

@@ -28,7 +28,7 @@ export class BlePlxConnection implements BleConnection {
     this.manager = manager;
     this.deviceId = deviceId;
     this.onDisconnect = onDisconnect;
-    this.cancellation = previous?.handOver() ?? Promise.resolve();
+    this.cancellation = previous?.closeForReplacement() ?? Promise.resolve();
     this.established = this.establish();
   }
 
@@ -87,7 +87,7 @@ export class BlePlxConnection implements BleConnection {
   }
 
   /** Closes this connection, and resolves when the library is free for the next one. */
-  private handOver(): Promise<unknown> {
+  private closeForReplacement(): Promise<unknown> {
     this.close();
     this.isReplaced = true;
     return this.cancellation;

@@ -1,6 +1,6 @@
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 
-const ANDROID_12_API_LEVEL = 31;
+import { ANDROID_12_API_LEVEL } from './androidApiLevels';
 
 /** iOS has no runtime request: it prompts when the central is created, and reports a refusal as a state. */
 function getRequiredPermissions(): Permission[] {

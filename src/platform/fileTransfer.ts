@@ -27,7 +27,7 @@ function createPickedFile(asset: DocumentPickerAsset): PickedFile {
     sizeBytes: asset.size ?? null,
     copyTo: async (fileName) => new File(asset.uri).copy(resolveFile(fileName), { overwrite: true }),
     async release() {
-      // iOS hands over its own copy as a file URI. Android hands over the rider's original as a content URI.
+      // iOS returns its own copy as a file URI. Android returns the rider's original as a content URI.
       if (asset.uri.startsWith(FILE_SCHEME)) removeIfPresent(new File(asset.uri));
     },
   };

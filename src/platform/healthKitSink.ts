@@ -35,7 +35,7 @@ const TYPES = {
 const HEALTH_APP_URL = 'x-apple-health://';
 
 /** `HKError.errorNoData`. The library reports an error only as `NSError.description`, which has the code. */
-const NO_DATA_ERROR = /\bCode=11\b/;
+const NO_DATA_ERROR_PATTERN = /\bCode=11\b/;
 
 /** Power and cadence exist from iOS 17. */
 function getAvailableKinds(): HealthDataKind[] {
@@ -92,7 +92,7 @@ async function deleteSessionObjects(kind: HealthDataKind, sessionId: string): Pr
   try {
     await deleteObjects(TYPES[kind], { metadata: { withMetadataKey: 'HKExternalUUID', value: sessionId } });
   } catch (error) {
-    if (!NO_DATA_ERROR.test(String(error))) throw error;
+    if (!NO_DATA_ERROR_PATTERN.test(String(error))) throw error;
   }
 }
 

@@ -46,7 +46,7 @@ export function createDeviceService(dependencies: DeviceServiceDependencies) {
   };
 
   /** Roles that the rider disconnected. They stay off until the rider connects a device. */
-  const suspendedRoles = new Set<DeviceRole>();
+  const disabledRoles = new Set<DeviceRole>();
   let isRideActive = false;
   let isStopped = false;
   let cancelRelease: CancelTimer | undefined;
@@ -55,7 +55,7 @@ export function createDeviceService(dependencies: DeviceServiceDependencies) {
 
   function restoreLink(role: DeviceRole): void {
     const device = findLatestDevice(getRememberedDevices(), role);
-    if (!device || isStopped || !isIdle(role) || suspendedRoles.has(role)) return;
+    if (!device || isStopped || !isIdle(role) || disabledRoles.has(role)) return;
 
     if (isRideActive && role === 'bike') links.bike.reconnect(device);
     else if (isRideActive) links.hr.connectWhenAvailable(device);
@@ -71,7 +71,7 @@ export function createDeviceService(dependencies: DeviceServiceDependencies) {
 
   async function connect(device: Device): Promise<PairingOutcome> {
     const role = getDeviceRole(device.kind);
-    suspendedRoles.delete(role);
+    disabledRoles.delete(role);
     const outcome = await links[role].connect(device);
     if (outcome === 'connected') {
       return remembered.remember(device).then(
@@ -84,7 +84,7 @@ export function createDeviceService(dependencies: DeviceServiceDependencies) {
   }
 
   function disconnect(role: DeviceRole): void {
-    suspendedRoles.add(role);
+    disabledRoles.add(role);
     links[role].disconnect();
   }
 
@@ -165,7 +165,7 @@ export function createDeviceService(dependencies: DeviceServiceDependencies) {
     /** Returns to the first-run state, after the devices table has been emptied. */
     async reset(): Promise<void> {
       releaseLinks();
-      suspendedRoles.clear();
+      disabledRoles.clear();
       await remembered.load();
     },
 
