@@ -90,14 +90,20 @@ function showFailure(title: string, retryAction: () => Promise<void>, actions: P
   });
 }
 
-/** Asks what to do with a ride that the app was recording when it was last closed. */
-export function InterruptedRidePrompt() {
-  const { ride, saveRide, discardRide, continueRide } = useInterruptedRide();
+function RideOffer({ ride }: { ride: InterruptedRide }) {
+  const { saveRide, discardRide, continueRide } = useInterruptedRide();
   const showDialog = useShowDialog();
 
   useEffect(() => {
-    if (ride) showOffer(ride, { saveRide, discardRide, continueRide, showDialog });
+    showOffer(ride, { saveRide, discardRide, continueRide, showDialog });
   }, [ride, saveRide, discardRide, continueRide, showDialog]);
 
   return null;
+}
+
+/** Asks what to do with a ride that the app was recording when it was last closed. */
+export function InterruptedRidePrompt() {
+  const { ride } = useInterruptedRide();
+  // Unmounting closes the open dialog, so that none outlives the offer that it was built for.
+  return ride && <RideOffer key={`${ride.sessionId}:${ride.canContinue}`} ride={ride} />;
 }

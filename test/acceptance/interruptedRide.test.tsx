@@ -1,19 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { VirtualClock } from '@/dev/VirtualClock';
-import { launchRideRig } from '@/test/support/launchRideRig';
-import { press, renderApp } from '@/test/support/renderApp';
+import { startIntervalRide } from '@/test/support/launchRideFixture';
+import { advanceTime, press, renderApp } from '@/test/support/renderApp';
 
 const MINUTE_MS = 60_000;
 
 /** Kills the app 36 s into a workout, and opens it again `awayMs` later. */
 async function relaunchAfterKill(awayMs = MINUTE_MS) {
-  const rig = await launchRideRig();
-  await rig.startWorkout();
-  await rig.pedal(36);
-  rig.app.stop();
-  const clock = new VirtualClock(rig.clock.getWallClockMs() + awayMs);
-  return { ...(await renderApp({ clock, database: rig.platform.database })), countRows: rig.countRows };
+  const fixture = await startIntervalRide();
+  await fixture.pedalSeconds(36);
+  fixture.app.stop();
+  const clock = new VirtualClock(fixture.clock.getWallClockMs() + awayMs);
+  return {
+    ...(await renderApp({ clock, database: fixture.platform.database })),
+    countRows: fixture.countRows,
+  };
 }
 
 it('shows what was stored of the ride', async () => {
@@ -45,6 +47,18 @@ it('does not offer Continue ride after 30 minutes', async () => {
 
   expect(screen.getByRole('button', { name: 'Resume summary' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Continue ride' })).toBeNull();
+});
+
+it('replaces the open dialog with an offer without Continue ride once 30 minutes have passed', async () => {
+  const { clock, platform, app } = await relaunchAfterKill();
+  await press('Discard');
+
+  clock.shiftWallClock(30 * MINUTE_MS);
+  act(() => platform.appState.setForeground(true));
+  await advanceTime();
+
+  expect(screen.queryByRole('button', { name: 'Continue ride' })).toBeNull();
+  expect(app.dialogStore.getState().openDialogs).toMatchObject([{ title: 'Ride interrupted' }]);
 });
 
 it('removes the ride once Discard is confirmed', async () => {

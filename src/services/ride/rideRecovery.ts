@@ -51,6 +51,11 @@ export function createRideRecovery({
     onChange(offer && offer.description);
   }
 
+  /** The offer can stay unanswered for longer than `CONTINUE_LIMIT_MS`. */
+  function refreshOffer(): void {
+    if (offer?.description.canContinue && getAwayMs(offer.ride) >= CONTINUE_LIMIT_MS) setOffer(offer.ride);
+  }
+
   async function loadRide(): Promise<void> {
     const ride = await recordingRepository.getUnfinishedRide();
     // The process can outlive its screen: the row of a running ride is not an interrupted one.
@@ -75,11 +80,15 @@ export function createRideRecovery({
 
   return {
     loadRide,
+    refreshOffer,
+    /** The ride stays in the database, and is offered at the next launch. */
+    withdrawOffer: () => setOffer(null),
     saveRide: () => resolveOffer(archive.saveRide),
     discardRide: async () => void (await resolveOffer((ride) => archive.deleteRide(ride.setup.id))),
 
     /** Withdraws the offer and returns its ride, with the time away as a pause. Null when it cannot continue. */
     takeRideToContinue(): UnfinishedRide | null {
+      refreshOffer();
       if (!offer?.description.canContinue || isResolving) return null;
       const { ride } = offer;
       const awayPause = { atSec: ride.samples.length, durationMs: getAwayMs(ride) };

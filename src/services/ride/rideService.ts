@@ -26,6 +26,8 @@ interface Dependencies
   recordsRepository: RecordsRepository;
   bikeLink: BikeLink;
   hrLink: HrLink;
+  /** A transfer can hold the query queue for seconds, or delete the rows of a new ride. */
+  isTransferInProgress(): boolean;
 }
 
 /** Routes packets, link changes, app state changes and the rider's controls to the ride in progress. */
@@ -47,7 +49,7 @@ export function createRideService(dependencies: Dependencies): RideService {
   });
 
   /** The path of every event: the ride catches up with the clock before `applyEvent` changes anything. */
-  function update(applyEvent?: (nowMs: number) => void): void {
+  function processEvent(applyEvent?: (nowMs: number) => void): void {
     const nowMs = getNowMs();
     ride?.recorder.advanceClock(nowMs);
     applyEvent?.(nowMs);
@@ -56,15 +58,21 @@ export function createRideService(dependencies: Dependencies): RideService {
   }
 
   function openRide(unfinishedRide: UnfinishedRide, opening: RecorderOpening): void {
-    update((nowMs) => {
+    processEvent((nowMs) => {
       const recorder = new SessionRecorder(unfinishedRide, opening, readings, nowMs);
-      const rideDependencies = { store, readings, archive, onCue: cues.emit, requestUpdate: () => update() };
+      const rideDependencies = {
+        store,
+        readings,
+        archive,
+        onCue: cues.emit,
+        requestUpdate: () => processEvent(),
+      };
       const newRide = new ActiveRide(recorder, { ...dependencies, ...rideDependencies });
       ride = newRide;
       if (bikeLink.store.getState().state !== 'connected') newRide.bikeLoss.beginLoss(nowMs);
       newRide.open(nowMs);
       void loadRaceReference(recorder.setup.structure).then((reference) => {
-        update(() => (newRide.raceReference = reference));
+        processEvent(() => (newRide.raceReference = reference));
       });
     });
   }
@@ -100,20 +108,21 @@ export function createRideService(dependencies: Dependencies): RideService {
 
   const unsubscribers = [
     bikeLink.subscribeToReadings((reading) =>
-      update((nowMs) => {
+      processEvent((nowMs) => {
         const bikeUpdate = readings.addBikeReading(reading, nowMs);
         ride?.recorder.applyBikeUpdate(bikeUpdate);
         ride?.bikeLoss.endLoss();
       }),
     ),
-    hrLink.subscribeToReadings((reading) => update((nowMs) => readings.addHrReading(reading, nowMs))),
-    bikeLink.store.subscribe((status) => update((nowMs) => applyBikeStatus(status, nowMs))),
+    hrLink.subscribeToReadings((reading) => processEvent((nowMs) => readings.addHrReading(reading, nowMs))),
+    bikeLink.store.subscribe((status) => processEvent((nowMs) => applyBikeStatus(status, nowMs))),
     hrLink.store.subscribe(({ state }) =>
-      update(() => {
+      processEvent(() => {
         if (state !== 'connected') readings.expireHrValue();
       }),
     ),
-    appState.subscribe(() => update(() => ride?.writer.requestWrite())),
+    appState.subscribe(() => processEvent(() => ride?.writer.requestWrite())),
+    appState.subscribe(recovery.refreshOffer),
   ];
 
   return {
@@ -121,7 +130,8 @@ export function createRideService(dependencies: Dependencies): RideService {
     subscribeToCues: cues.subscribe,
 
     startRide(request) {
-      if (ride) return false;
+      if (ride || dependencies.isTransferInProgress()) return false;
+      recovery.withdrawOffer();
       const context = {
         id: createId(),
         settings: settingsStore.getState(),
@@ -130,15 +140,15 @@ export function createRideService(dependencies: Dependencies): RideService {
       openRide(buildNewRide(request, context), { getReadySec: getLeadInSec(request) });
       return true;
     },
-    pause: () => update(() => ride?.recorder.pause()),
-    resume: () => update(() => ride?.recorder.resume()),
-    requestSkip: () => update(() => ride?.recorder.requestSkip()),
-    cancelSkip: () => update(() => ride?.recorder.cancelSkip()),
-    skipNow: () => update(() => ride?.recorder.skipNow()),
-    keepWaiting: () => update((nowMs) => ride?.bikeLoss.postponePrompt(nowMs)),
-    end: () => update(() => ride?.recorder.end()),
-    discard: () => update(() => ride?.discard()),
-    retryWrite: () => update(() => ride?.writer.requestWrite()),
+    pause: () => processEvent(() => ride?.recorder.pause()),
+    resume: () => processEvent(() => ride?.recorder.resume()),
+    requestSkip: () => processEvent(() => ride?.recorder.requestSkip()),
+    cancelSkip: () => processEvent(() => ride?.recorder.cancelSkip()),
+    skipNow: () => processEvent(() => ride?.recorder.skipNow()),
+    keepWaiting: () => processEvent((nowMs) => ride?.bikeLoss.postponePrompt(nowMs)),
+    end: () => processEvent(() => ride?.recorder.end()),
+    discard: () => processEvent(() => ride?.discard()),
+    retryWrite: () => processEvent(() => ride?.writer.requestWrite()),
     clearOutcome: () => store.setState({ outcome: null }),
 
     loadInterruptedRide: recovery.loadRide,

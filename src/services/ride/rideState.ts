@@ -130,7 +130,7 @@ export interface RideCue {
 export interface RideService {
   store: ReadonlyStore<RideState>;
 
-  /** Starts a ride at once. Returns false, and changes nothing, unless `status` is `idle`. */
+  /** Starts a ride at once. Returns false, and changes nothing, during a ride or a data transfer. */
   startRide(request: RideRequest): boolean;
   pause(): void;
   resume(): void;

@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '@/src/utils/emitter';
-import { launchRideRig } from '@/test/support/launchRideRig';
+import { launchRideFixture } from '@/test/support/launchRideFixture';
 
 const RIDE_SEC = 6 * 60 * 60;
 const DROPOUT_PERIOD_SEC = 10 * 60;
@@ -21,34 +21,36 @@ function trackSubscriptions(source: object, method: string) {
 }
 
 async function rideSixHours() {
-  const rig = await launchRideRig();
-  const { bikeLink, hrLink } = rig.app.devices;
+  const fixture = await launchRideFixture();
+  const { bikeLink, hrLink } = fixture.app.devices;
   const trackers = [
     ...[bikeLink, hrLink].map((link) => trackSubscriptions(link, 'subscribeToReadings')),
-    ...[bikeLink.store, hrLink.store, rig.rides.store].map((store) => trackSubscriptions(store, 'subscribe')),
-    trackSubscriptions(rig.bleTransport, 'subscribeToState'),
+    ...[bikeLink.store, hrLink.store, fixture.rides.store].map((store) =>
+      trackSubscriptions(store, 'subscribe'),
+    ),
+    trackSubscriptions(fixture.bleTransport, 'subscribeToState'),
   ];
   const countResources = () => ({
-    timerCount: rig.clock.getPendingTimerCount(),
-    appStateListenerCount: rig.platform.appState.getListenerCount(),
-    dataChangeListenerCount: rig.app.dataChanges.getListenerCount(),
+    timerCount: fixture.clock.getPendingTimerCount(),
+    appStateListenerCount: fixture.platform.appState.getListenerCount(),
+    dataChangeListenerCount: fixture.app.dataChanges.getListenerCount(),
     subscriptionCounts: trackers.map(({ openCount }) => openCount),
   });
-  rig.sendPackets({ hr: 130 });
+  fixture.sendPackets({ hr: 130 });
   const resourcesBefore = countResources();
 
-  rig.rides.startRide({ mode: 'zone2' });
+  fixture.rides.startRide({ mode: 'zone2' });
   for (let second = 0; second < RIDE_SEC; second += 1) {
     const periodSec = second % DROPOUT_PERIOD_SEC;
-    rig.bike.setAvailable(periodSec < 100 || periodSec >= 100 + DROPOUT_SEC);
-    rig.strap.setAvailable(periodSec < 150 || periodSec >= 150 + DROPOUT_SEC);
-    rig.clock.advanceWithoutTimers(1000);
-    rig.sendPackets({ hr: 130 });
+    fixture.bike.setAvailable(periodSec < 100 || periodSec >= 100 + DROPOUT_SEC);
+    fixture.strap.setAvailable(periodSec < 150 || periodSec >= 150 + DROPOUT_SEC);
+    fixture.clock.advanceWithoutTimers(1000);
+    fixture.sendPackets({ hr: 130 });
     // Timers fire only every 5 s, as they can in the background.
-    if (second % 5 === 0) await rig.clock.advance(0);
+    if (second % 5 === 0) await fixture.clock.advance(0);
   }
-  const { session } = await rig.endRide();
-  return { rig, session, resourcesBefore, resourcesAfter: countResources() };
+  const { session } = await fixture.endRide();
+  return { fixture, session, resourcesBefore, resourcesAfter: countResources() };
 }
 
 describe('a six-hour ride with a dropout of each device every 10 minutes', () => {
@@ -67,7 +69,7 @@ describe('a six-hour ride with a dropout of each device every 10 minutes', () =>
   });
 
   it('leaves no timer or listener once the app stops', () => {
-    const { app, clock, platform } = result.rig;
+    const { app, clock, platform } = result.fixture;
 
     app.stop();
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { getSum } from '@/src/domain/statistics';
-import { launchRideRig, STOPPED, type RideRig } from '@/test/support/launchRideRig';
+import { launchRideFixture, STOPPED, type RideFixture } from '@/test/support/launchRideFixture';
 
-type Action = (rig: RideRig) => unknown;
+type Action = (fixture: RideFixture) => unknown;
 
 const RUN_OPTIONS = { numRuns: 30 };
 
@@ -27,39 +27,39 @@ const actionArbitrary = fc.oneof(
     weight: 4,
     arbitrary: fc.integer({ min: 1, max: 6 }).map(
       (durationSec): Action =>
-        (rig) =>
-          rig.pedal(durationSec, { hr: 140 }),
+        (fixture) =>
+          fixture.pedalSeconds(durationSec, { hr: 140 }),
     ),
   },
   fc.integer({ min: 1, max: 12 }).map(
     (durationSec): Action =>
-      (rig) =>
-        rig.pedal(durationSec, STOPPED),
+      (fixture) =>
+        fixture.pedalSeconds(durationSec, STOPPED),
   ),
   fc.integer({ min: 1, max: 7000 }).map(
     (durationMs): Action =>
-      (rig) =>
-        rig.clock.advanceWithoutTimers(durationMs),
+      (fixture) =>
+        fixture.clock.advanceWithoutTimers(durationMs),
   ),
   garbageArbitrary.map(
     (packet): Action =>
-      (rig) =>
-        rig.bike.notify(packet),
+      (fixture) =>
+        fixture.bike.notify(packet),
   ),
   garbageArbitrary.map(
     (packet): Action =>
-      (rig) =>
-        rig.strap.notify(packet),
+      (fixture) =>
+        fixture.strap.notify(packet),
   ),
   fc.nat(60_000).map(
     (value): Action =>
-      (rig) =>
-        Object.assign(rig.counters, { totalDistanceM: value, totalCalories: value % 100 }),
+      (fixture) =>
+        Object.assign(fixture.counters, { totalDistanceM: value, totalCalories: value % 100 }),
   ),
   fc.boolean().map(
     (isAvailable): Action =>
-      (rig) =>
-        rig.bike.setAvailable(isAvailable),
+      (fixture) =>
+        fixture.bike.setAvailable(isAvailable),
   ),
   {
     weight: 2,
@@ -67,8 +67,8 @@ const actionArbitrary = fc.oneof(
       .constantFrom(...(['pause', 'resume', 'resume', 'requestSkip', 'cancelSkip', 'skipNow'] as const))
       .map(
         (control): Action =>
-          (rig) =>
-            rig.rides[control](),
+          (fixture) =>
+            fixture.rides[control](),
       ),
   },
 );
@@ -76,18 +76,21 @@ const actionArbitrary = fc.oneof(
 const actionsArbitrary = fc.array(actionArbitrary, { minLength: 10, maxLength: 40, size: 'max' });
 
 /** Rides a workout, or a free ride when `workout` is null, through `actions`. */
-async function runRide(workout: Parameters<RideRig['startWorkout']>[0] | null, actions: readonly Action[]) {
-  const rig = await launchRideRig();
-  if (workout) await rig.startWorkout(workout);
-  else rig.rides.startRide({ mode: 'free' });
-  const states = [rig.getState()];
-  rig.rides.store.subscribe((state) => states.push(state));
+async function runRide(
+  workout: Parameters<RideFixture['startWorkout']>[0] | null,
+  actions: readonly Action[],
+) {
+  const fixture = await launchRideFixture();
+  if (workout) await fixture.startWorkout(workout);
+  else fixture.rides.startRide({ mode: 'free' });
+  const states = [fixture.getState()];
+  fixture.rides.store.subscribe((state) => states.push(state));
 
-  await rig.pedal(1);
-  for (const action of actions) await action(rig);
+  await fixture.pedalSeconds(1);
+  for (const action of actions) await action(fixture);
 
-  const detail = await rig.endRide();
-  rig.platform.database.close();
+  const detail = await fixture.endRide();
+  fixture.platform.database.close();
   return { states, ...detail };
 }
 

@@ -1,20 +1,19 @@
-import { launchRideRig, STOPPED } from '@/test/support/launchRideRig';
+import { launchRideFixture, startIntervalRide, STOPPED } from '@/test/support/launchRideFixture';
 
 const MINUTE_MS = 60_000;
 
 /** Kills the app 6 s into the second work interval. */
 async function interruptWorkout(awayMs = MINUTE_MS, overrides = {}) {
-  const rig = await launchRideRig();
-  await rig.startWorkout(overrides);
-  await rig.pedal(36);
-  return rig.relaunch(awayMs);
+  const fixture = await startIntervalRide(overrides);
+  await fixture.pedalSeconds(36);
+  return fixture.relaunchApp(awayMs);
 }
 
 describe('an interrupted ride', () => {
   it('is described at the next launch', async () => {
-    const rig = await interruptWorkout();
+    const fixture = await interruptWorkout();
 
-    expect(rig.getState().interruptedRide).toMatchObject({
+    expect(fixture.getState().interruptedRide).toMatchObject({
       workoutName: 'Friday Finisher',
       activeSec: 36,
       calories: 36,
@@ -23,81 +22,132 @@ describe('an interrupted ride', () => {
   });
 
   it('is offered when it was paused', async () => {
-    const firstRig = await launchRideRig();
-    firstRig.rides.startRide({ mode: 'free' });
-    await firstRig.pedal(5);
-    firstRig.rides.pause();
+    const firstFixture = await launchRideFixture();
+    firstFixture.rides.startRide({ mode: 'free' });
+    await firstFixture.pedalSeconds(5);
+    firstFixture.rides.pause();
 
-    const rig = await firstRig.relaunch();
+    const fixture = await firstFixture.relaunchApp();
 
-    expect(rig.getState().interruptedRide?.activeSec).toBe(5);
+    expect(fixture.getState().interruptedRide?.activeSec).toBe(5);
   });
 
   it('leaves nothing behind when it had no sample', async () => {
-    const firstRig = await launchRideRig();
-    await firstRig.startWorkout();
+    const firstFixture = await startIntervalRide();
 
-    const rig = await firstRig.relaunch();
+    const fixture = await firstFixture.relaunchApp();
 
-    expect([rig.getState().interruptedRide, await rig.countRows('sessions')]).toEqual([null, 0]);
+    expect([fixture.getState().interruptedRide, await fixture.countRows('sessions')]).toEqual([null, 0]);
   });
 
   it('is never the ride in progress', async () => {
-    const rig = await launchRideRig();
-    rig.rides.startRide({ mode: 'free' });
-    await rig.pedal(5);
+    const fixture = await launchRideFixture();
+    fixture.rides.startRide({ mode: 'free' });
+    await fixture.pedalSeconds(5);
 
-    await rig.rides.loadInterruptedRide();
+    await fixture.rides.loadInterruptedRide();
 
-    expect(rig.getState().interruptedRide).toBeNull();
+    expect(fixture.getState().interruptedRide).toBeNull();
   });
 
   it('is followed by an older one that was never answered', async () => {
-    const secondRig = await interruptWorkout();
-    secondRig.rides.startRide({ mode: 'zone2' });
-    await secondRig.pedal(4);
-    const rig = await secondRig.relaunch();
+    const secondFixture = await interruptWorkout();
+    secondFixture.rides.startRide({ mode: 'zone2' });
+    await secondFixture.pedalSeconds(4);
+    const fixture = await secondFixture.relaunchApp();
 
-    await rig.rides.discardInterruptedRide();
+    await fixture.rides.discardInterruptedRide();
 
-    expect(rig.getState().interruptedRide?.mode).toBe('interval');
+    expect(fixture.getState().interruptedRide?.mode).toBe('interval');
+  });
+});
+
+describe('an unanswered interrupted ride', () => {
+  it('is offered again at the launch after another ride', async () => {
+    const secondFixture = await interruptWorkout();
+    secondFixture.rides.startRide({ mode: 'free' });
+    await secondFixture.pedalSeconds(4);
+    await secondFixture.endRide();
+
+    const fixture = await secondFixture.relaunchApp();
+
+    expect(fixture.getState().interruptedRide).toMatchObject({ mode: 'interval', activeSec: 36 });
+  });
+
+  it('is not offered during another ride', async () => {
+    const fixture = await interruptWorkout(29 * MINUTE_MS);
+    fixture.rides.startRide({ mode: 'free' });
+    await fixture.pedalSeconds(61);
+
+    fixture.platform.appState.setForeground(true);
+
+    expect(fixture.getState().interruptedRide).toBeNull();
+  });
+
+  it('stops offering Continue ride on a return to the foreground after 30 minutes', async () => {
+    const fixture = await interruptWorkout();
+    fixture.platform.appState.setForeground(false);
+    fixture.clock.shiftWallClock(29 * MINUTE_MS);
+
+    fixture.platform.appState.setForeground(true);
+
+    expect(fixture.getState().interruptedRide?.canContinue).toBe(false);
+  });
+
+  it('cannot be continued once 30 minutes have passed in the foreground', async () => {
+    const fixture = await interruptWorkout();
+
+    fixture.clock.advanceWithoutTimers(29 * MINUTE_MS);
+
+    expect(fixture.rides.continueInterruptedRide()).toBe(false);
+  });
+
+  it('is withdrawn by Delete all data', async () => {
+    const fixture = await interruptWorkout();
+
+    await fixture.app.transfer.deleteAllData();
+
+    expect(await fixture.rides.saveInterruptedRide()).toBeNull();
   });
 });
 
 describe('Resume summary', () => {
   it('closes the open interval at the last stored sample', async () => {
-    const rig = await interruptWorkout();
+    const fixture = await interruptWorkout();
 
-    const { intervals } = await rig.getSavedRide(await rig.rides.saveInterruptedRide());
+    const { intervals } = await fixture.getSavedRide(await fixture.rides.saveInterruptedRide());
 
     expect(intervals.map(({ durationSec }) => durationSec)).toEqual([20, 10, 6]);
   });
 
   it('saves once on a double tap', async () => {
-    const rig = await interruptWorkout();
+    const fixture = await interruptWorkout();
 
-    const sessionIds = await Promise.all([rig.rides.saveInterruptedRide(), rig.rides.saveInterruptedRide()]);
+    const sessionIds = await Promise.all([
+      fixture.rides.saveInterruptedRide(),
+      fixture.rides.saveInterruptedRide(),
+    ]);
 
     expect(sessionIds).toEqual([expect.any(String), null]);
   });
 
   it('keeps the offer when the write fails', async () => {
-    const rig = await interruptWorkout();
-    rig.platform.database.writeError = new Error('database or disk is full');
+    const fixture = await interruptWorkout();
+    fixture.platform.database.writeError = new Error('database or disk is full');
 
-    await expect(rig.rides.saveInterruptedRide()).rejects.toThrow('disk is full');
+    await expect(fixture.rides.saveInterruptedRide()).rejects.toThrow('disk is full');
 
-    expect(rig.getState().interruptedRide?.activeSec).toBe(36);
+    expect(fixture.getState().interruptedRide?.activeSec).toBe(36);
   });
 });
 
 describe('Discard', () => {
   it('removes the ride and its samples', async () => {
-    const rig = await interruptWorkout();
+    const fixture = await interruptWorkout();
 
-    await rig.rides.discardInterruptedRide();
+    await fixture.rides.discardInterruptedRide();
 
-    expect([await rig.countRows('sessions'), await rig.countRows('samples')]).toEqual([0, 0]);
+    expect([await fixture.countRows('sessions'), await fixture.countRows('samples')]).toEqual([0, 0]);
   });
 });
 
@@ -106,17 +156,17 @@ describe('Continue ride', () => {
     [30 * MINUTE_MS - 1, true],
     [30 * MINUTE_MS, false],
   ])('after %i ms away, whether it succeeds is %s', async (awayMs, expected) => {
-    const rig = await interruptWorkout(awayMs);
+    const fixture = await interruptWorkout(awayMs);
 
-    expect(rig.rides.continueInterruptedRide()).toBe(expected);
+    expect(fixture.rides.continueInterruptedRide()).toBe(expected);
   });
 
   it('reopens the ride paused, at the same interval and totals', async () => {
-    const rig = await interruptWorkout();
+    const fixture = await interruptWorkout();
 
-    rig.rides.continueInterruptedRide();
+    fixture.rides.continueInterruptedRide();
 
-    expect(rig.getState()).toMatchObject({
+    expect(fixture.getState()).toMatchObject({
       status: 'paused',
       interruptedRide: null,
       step: { kind: 'work', round: 2 },
@@ -131,46 +181,46 @@ describe('Continue ride', () => {
   });
 
   it('stores the time away as a pause', async () => {
-    const rig = await interruptWorkout(MINUTE_MS);
-    rig.rides.continueInterruptedRide();
-    await rig.pedal(5, STOPPED);
+    const fixture = await interruptWorkout(MINUTE_MS);
+    fixture.rides.continueInterruptedRide();
+    await fixture.pedalSeconds(5, STOPPED);
 
-    rig.rides.resume();
-    await rig.pedal(2);
+    fixture.rides.resume();
+    await fixture.pedalSeconds(2);
 
-    expect((await rig.endRide()).pauses).toEqual([{ atSec: 36, durationMs: MINUTE_MS + 5000 }]);
+    expect((await fixture.endRide()).pauses).toEqual([{ atSec: 36, durationMs: MINUTE_MS + 5000 }]);
   });
 
   it('takes new counter baselines', async () => {
-    const rig = await interruptWorkout();
-    rig.counters.totalDistanceM = 5000;
-    rig.sendPackets();
+    const fixture = await interruptWorkout();
+    fixture.counters.totalDistanceM = 5000;
+    fixture.sendPackets();
 
-    rig.rides.continueInterruptedRide();
-    rig.rides.resume();
-    await rig.pedal(54);
+    fixture.rides.continueInterruptedRide();
+    fixture.rides.resume();
+    await fixture.pedalSeconds(54);
 
-    expect((await rig.getSavedRide()).session).toMatchObject({ activeSec: 90, distanceM: 900 });
+    expect((await fixture.getSavedRide()).session).toMatchObject({ activeSec: 90, distanceM: 900 });
   });
 
   it("keeps the workout's audio switch", async () => {
-    const rig = await interruptWorkout(MINUTE_MS, { audioCues: false });
+    const fixture = await interruptWorkout(MINUTE_MS, { audioCues: false });
 
-    rig.rides.continueInterruptedRide();
-    rig.rides.resume();
-    await rig.pedal(20);
+    fixture.rides.continueInterruptedRide();
+    fixture.rides.resume();
+    await fixture.pedalSeconds(20);
 
-    expect([rig.cues.length, rig.platform.effects.playedCues]).toEqual([4, []]);
+    expect([fixture.cues.length, fixture.platform.effects.playedCues]).toEqual([4, []]);
   });
 
   it('keeps the time in zone', async () => {
-    const firstRig = await launchRideRig();
-    firstRig.rides.startRide({ mode: 'zone2' });
-    await firstRig.pedal(12, { hr: 120 });
-    const rig = await firstRig.relaunch();
+    const firstFixture = await launchRideFixture();
+    firstFixture.rides.startRide({ mode: 'zone2' });
+    await firstFixture.pedalSeconds(12, { hr: 120 });
+    const fixture = await firstFixture.relaunchApp();
 
-    rig.rides.continueInterruptedRide();
+    fixture.rides.continueInterruptedRide();
 
-    expect(rig.getState().timeInZone2Sec).toBe(12);
+    expect(fixture.getState().timeInZone2Sec).toBe(12);
   });
 });

@@ -1,53 +1,59 @@
-import { launchRideRig, startFreeRide, STOPPED, type RideRig } from '@/test/support/launchRideRig';
+import {
+  launchRideFixture,
+  startFreeRide,
+  startIntervalRide,
+  STOPPED,
+  type RideFixture,
+} from '@/test/support/launchRideFixture';
 
 const HOUR_MS = 60 * 60 * 1000;
 
 describe('pauses', () => {
   it('stores the position and length of a pause, and no sample during it', async () => {
-    const rig = await startFreeRide();
-    await rig.pedal(4);
+    const fixture = await startFreeRide();
+    await fixture.pedalSeconds(4);
 
-    rig.rides.pause();
-    await rig.pedal(7);
-    rig.rides.resume();
-    await rig.pedal(2);
+    fixture.rides.pause();
+    await fixture.pedalSeconds(7);
+    fixture.rides.resume();
+    await fixture.pedalSeconds(2);
 
-    expect(await rig.endRide()).toMatchObject({
+    expect(await fixture.endRide()).toMatchObject({
       session: { activeSec: 6, pausedSec: 7 },
       pauses: [{ atSec: 4, durationMs: 7000 }],
     });
   });
 
   it('keeps the partial second before a pause', async () => {
-    const rig = await startFreeRide();
-    await rig.clock.advance(600);
+    const fixture = await startFreeRide();
+    await fixture.clock.advance(600);
 
-    rig.rides.pause();
-    await rig.clock.advance(5000);
-    rig.rides.resume();
-    await rig.clock.advance(400);
+    fixture.rides.pause();
+    await fixture.clock.advance(5000);
+    fixture.rides.resume();
+    await fixture.clock.advance(400);
 
-    expect(rig.getState().elapsedSec).toBe(1);
+    expect(fixture.getState().elapsedSec).toBe(1);
   });
 
   it('ends the ride at its last sample when End follows a pause', async () => {
-    const rig = await startFreeRide();
-    await rig.pedal(4);
+    const fixture = await startFreeRide();
+    await fixture.pedalSeconds(4);
 
-    rig.rides.pause();
-    await rig.pedal(30);
+    fixture.rides.pause();
+    await fixture.pedalSeconds(30);
 
-    const { session } = await rig.endRide();
+    const { session } = await fixture.endRide();
     expect(session.endedAt - session.startedAt).toBe(4000);
   });
 
   it('never resumes a manual pause by itself', async () => {
-    const rig = await startFreeRide();
+    const fixture = await startFreeRide();
 
-    rig.rides.pause();
-    await rig.pedal(5);
+    fixture.rides.pause();
+    await fixture.pedalSeconds(5);
 
-    expect(rig.getState().status).toBe('paused');
+    expect(fixture.getState().status).toBe('paused');
   });
 });
 
@@ -56,163 +62,162 @@ describe('auto-pause', () => {
     [9, 'active'],
     [10, 'autoPaused'],
   ])('after %i samples at 0 rpm a free ride is %s', async (sampleCount, expectedStatus) => {
-    const rig = await startFreeRide();
+    const fixture = await startFreeRide();
 
-    await rig.pedal(sampleCount, STOPPED);
+    await fixture.pedalSeconds(sampleCount, STOPPED);
 
-    expect(rig.getState().status).toBe(expectedStatus);
+    expect(fixture.getState().status).toBe(expectedStatus);
   });
 
   it('restarts the count at a missing sample', async () => {
-    const rig = await startFreeRide();
-    await rig.pedal(6, STOPPED);
+    const fixture = await startFreeRide();
+    await fixture.pedalSeconds(6, STOPPED);
 
-    await rig.clock.advance(3000);
-    await rig.pedal(9, STOPPED);
+    await fixture.clock.advance(3000);
+    await fixture.pedalSeconds(9, STOPPED);
 
-    expect(rig.getState().status).toBe('active');
+    expect(fixture.getState().status).toBe('active');
   });
 
   it('resumes at the first pedalled packet and counts its delta', async () => {
-    const rig = await startFreeRide();
-    await rig.pedal(15, STOPPED);
+    const fixture = await startFreeRide();
+    await fixture.pedalSeconds(15, STOPPED);
 
-    rig.sendPackets({ metersPerSec: 16 });
+    fixture.sendPackets({ metersPerSec: 16 });
 
-    expect(rig.getState()).toMatchObject({ status: 'active', distanceM: 16 });
+    expect(fixture.getState()).toMatchObject({ status: 'active', distanceM: 16 });
   });
 
   it('becomes a manual pause when the rider presses Pause', async () => {
-    const rig = await startFreeRide();
-    await rig.pedal(12, STOPPED);
+    const fixture = await startFreeRide();
+    await fixture.pedalSeconds(12, STOPPED);
 
-    rig.rides.pause();
-    await rig.pedal(2);
+    fixture.rides.pause();
+    await fixture.pedalSeconds(2);
 
-    expect(rig.getState().status).toBe('paused');
+    expect(fixture.getState().status).toBe('paused');
   });
 
   it('does not apply to Zone 2 mode', async () => {
-    const rig = await launchRideRig();
-    rig.rides.startRide({ mode: 'zone2' });
+    const fixture = await launchRideFixture();
+    fixture.rides.startRide({ mode: 'zone2' });
 
-    await rig.pedal(15, STOPPED);
+    await fixture.pedalSeconds(15, STOPPED);
 
-    expect(rig.getState().status).toBe('active');
+    expect(fixture.getState().status).toBe('active');
   });
 
   it('does not apply to an interval workout', async () => {
-    const rig = await launchRideRig();
-    await rig.startWorkout();
+    const fixture = await startIntervalRide();
 
-    await rig.pedal(15, STOPPED);
+    await fixture.pedalSeconds(15, STOPPED);
 
-    expect(rig.getState().status).toBe('active');
+    expect(fixture.getState().status).toBe('active');
   });
 });
 
 describe('two hours without pedalling', () => {
-  async function skipTime(rig: RideRig, durationMs: number) {
-    rig.clock.advanceWithoutTimers(durationMs);
-    await rig.clock.advance(0);
+  async function skipTime(fixture: RideFixture, durationMs: number) {
+    fixture.clock.advanceWithoutTimers(durationMs);
+    await fixture.clock.advance(0);
   }
 
   it('saves the ride up to its last pedalled second', async () => {
-    const rig = await launchRideRig();
-    rig.rides.startRide({ mode: 'zone2' });
-    await rig.pedal(30);
-    await rig.pedal(20, STOPPED);
+    const fixture = await launchRideFixture();
+    fixture.rides.startRide({ mode: 'zone2' });
+    await fixture.pedalSeconds(30);
+    await fixture.pedalSeconds(20, STOPPED);
 
-    await skipTime(rig, 2 * HOUR_MS);
+    await skipTime(fixture, 2 * HOUR_MS);
 
-    expect((await rig.getSavedRide()).samples).toHaveLength(30);
+    expect((await fixture.getSavedRide()).samples).toHaveLength(30);
   });
 
   it('keeps the ride open until the two hours are over', async () => {
-    const rig = await startFreeRide();
-    rig.sendPackets();
-    rig.rides.pause();
+    const fixture = await startFreeRide();
+    fixture.sendPackets();
+    fixture.rides.pause();
 
-    await skipTime(rig, 2 * HOUR_MS - 1);
+    await skipTime(fixture, 2 * HOUR_MS - 1);
 
-    expect(rig.getState().status).toBe('paused');
+    expect(fixture.getState().status).toBe('paused');
   });
 
   it('includes the time in a pause', async () => {
-    const rig = await startFreeRide();
-    await rig.pedal(30);
-    rig.rides.pause();
+    const fixture = await startFreeRide();
+    await fixture.pedalSeconds(30);
+    fixture.rides.pause();
 
-    await skipTime(rig, 2 * HOUR_MS);
+    await skipTime(fixture, 2 * HOUR_MS);
 
-    expect(rig.getState().outcome?.kind).toBe('saved');
+    expect(fixture.getState().outcome?.kind).toBe('saved');
   });
 
   it('cuts the intervals at the last pedalled second', async () => {
-    const rig = await launchRideRig();
-    await rig.startWorkout({ rounds: 3, workSec: 3600, restSec: 60 });
-    await rig.pedal(30);
-    await rig.pedal(5, STOPPED);
+    const fixture = await startIntervalRide({ rounds: 3, workSec: 3600, restSec: 60 });
+    await fixture.pedalSeconds(30);
+    await fixture.pedalSeconds(5, STOPPED);
 
-    await skipTime(rig, 2 * HOUR_MS);
+    await skipTime(fixture, 2 * HOUR_MS);
 
-    expect((await rig.getSavedRide()).intervals).toMatchObject([{ durationSec: 30, endReason: 'end' }]);
+    expect((await fixture.getSavedRide()).intervals).toMatchObject([{ durationSec: 30, endReason: 'end' }]);
   });
 
   it('discards a ride that has no pedalled second', async () => {
-    const rig = await startFreeRide();
-    await rig.pedal(20, STOPPED);
+    const fixture = await startFreeRide();
+    await fixture.pedalSeconds(20, STOPPED);
 
-    await skipTime(rig, 2 * HOUR_MS);
+    await skipTime(fixture, 2 * HOUR_MS);
 
-    expect([rig.getState().outcome, await rig.countRows('sessions')]).toEqual([{ kind: 'discarded' }, 0]);
+    expect([fixture.getState().outcome, await fixture.countRows('sessions')]).toEqual([
+      { kind: 'discarded' },
+      0,
+    ]);
   });
 });
 
 describe('clocks', () => {
   it.each([HOUR_MS, -HOUR_MS])('ignores a wall clock change of %i ms with the app open', async (offsetMs) => {
-    const rig = await startFreeRide();
-    await rig.pedal(5);
+    const fixture = await startFreeRide();
+    await fixture.pedalSeconds(5);
 
-    rig.clock.shiftWallClock(offsetMs);
-    await rig.pedal(5);
+    fixture.clock.shiftWallClock(offsetMs);
+    await fixture.pedalSeconds(5);
 
-    const { session } = await rig.endRide();
+    const { session } = await fixture.endRide();
     expect([session.activeSec, session.endedAt - session.startedAt]).toEqual([10, 10_000]);
   });
 
   it('counts a device sleep in the background as ride time', async () => {
-    const rig = await startFreeRide();
-    await rig.pedal(5);
+    const fixture = await startFreeRide();
+    await fixture.pedalSeconds(5);
 
-    rig.platform.appState.setForeground(false);
-    rig.clock.shiftWallClock(40_000);
-    rig.platform.appState.setForeground(true);
+    fixture.platform.appState.setForeground(false);
+    fixture.clock.shiftWallClock(40_000);
+    fixture.platform.appState.setForeground(true);
 
-    expect(rig.getState().elapsedSec).toBe(45);
+    expect(fixture.getState().elapsedSec).toBe(45);
   });
 
   it('records and changes interval when only packets wake the app', async () => {
-    const rig = await launchRideRig();
-    await rig.startWorkout();
-    rig.platform.appState.setForeground(false);
+    const fixture = await startIntervalRide();
+    fixture.platform.appState.setForeground(false);
 
     for (let second = 0; second < 25; second += 1) {
-      rig.clock.advanceWithoutTimers(1000);
-      rig.sendPackets();
+      fixture.clock.advanceWithoutTimers(1000);
+      fixture.sendPackets();
     }
 
-    expect(rig.getState()).toMatchObject({ elapsedSec: 25, step: { kind: 'rest', round: 1 } });
+    expect(fixture.getState()).toMatchObject({ elapsedSec: 25, step: { kind: 'rest', round: 1 } });
   });
 
   it('sets startedAt to the end of Get ready', async () => {
-    const rig = await launchRideRig();
-    await rig.startWorkout();
-    const expectedStartedAt = rig.clock.getWallClockMs();
+    const fixture = await startIntervalRide();
+    const expectedStartedAt = fixture.clock.getWallClockMs();
 
-    await rig.pedal(2);
+    await fixture.pedalSeconds(2);
 
-    expect((await rig.endRide()).session.startedAt).toBe(expectedStartedAt);
+    expect((await fixture.endRide()).session.startedAt).toBe(expectedStartedAt);
   });
 
   describe('a workout of 50 rounds', () => {
@@ -220,15 +225,14 @@ describe('clocks', () => {
     const workoutSec = 60 + 50 * 30 + 60;
 
     it('ends on the exact second when every timer is late', async () => {
-      const rig = await launchRideRig();
-      await rig.startWorkout(workout);
+      const fixture = await startIntervalRide(workout);
 
-      while (rig.getState().status === 'active') {
-        rig.clock.advanceWithoutTimers(2713);
-        await rig.clock.advance(0);
+      while (fixture.getState().status === 'active') {
+        fixture.clock.advanceWithoutTimers(2713);
+        await fixture.clock.advance(0);
       }
 
-      const { session, intervals } = await rig.getSavedRide();
+      const { session, intervals } = await fixture.getSavedRide();
       expect(session.activeSec).toBe(workoutSec);
       expect(intervals.map(({ durationSec }) => durationSec)).toEqual([
         60,
@@ -238,13 +242,12 @@ describe('clocks', () => {
     });
 
     it('ends on the exact millisecond when no timer fires', async () => {
-      const rig = await launchRideRig();
-      await rig.startWorkout(workout);
+      const fixture = await startIntervalRide(workout);
 
       const statuses = [workoutSec * 1000 - 1, 1].map((durationMs) => {
-        rig.clock.advanceWithoutTimers(durationMs);
-        rig.sendPackets();
-        return rig.getState().status;
+        fixture.clock.advanceWithoutTimers(durationMs);
+        fixture.sendPackets();
+        return fixture.getState().status;
       });
 
       expect(statuses).toEqual(['active', 'saving']);

@@ -4,10 +4,8 @@ import { VirtualClock } from '@/dev/VirtualClock';
 import type { WorkoutTemplate } from '@/src/domain/workout';
 import type { RideCue } from '@/src/services/ride/rideState';
 
-import { buildStructure } from './buildRecording';
+import { buildWorkout, GET_READY_SEC } from './buildWorkout';
 import { launchTestApp, type TestAppOptions } from './launchTestApp';
-
-const GET_READY_SEC = 5;
 
 interface Effort {
   watts?: number;
@@ -21,23 +19,8 @@ interface Effort {
 
 export const STOPPED: Effort = { watts: 0, rpm: 0, speedKmh: 0, metersPerSec: 0, caloriesPerSec: 0 };
 
-/** Three rounds of 20 s work and 10 s rest, unless overridden. */
-export function buildWorkout(overrides: Partial<WorkoutTemplate> = {}): WorkoutTemplate {
-  return {
-    ...buildStructure(),
-    id: 'workout-1',
-    name: 'Friday Finisher',
-    isPreset: false,
-    category: 'custom',
-    audioCues: true,
-    createdAt: 0,
-    updatedAt: 0,
-    ...overrides,
-  };
-}
-
 /** The whole app with a connected bike and strap that send exactly the packets that a test asks for. */
-export async function launchRideRig({
+export async function launchRideFixture({
   clock = new VirtualClock(),
   database,
   overrides,
@@ -63,7 +46,7 @@ export async function launchRideRig({
   }
 
   /** Sends packets in the middle of each second. The counters run on while the bike is out of range. */
-  async function pedal(durationSec: number, effort?: Effort): Promise<void> {
+  async function pedalSeconds(durationSec: number, effort?: Effort): Promise<void> {
     for (let second = 0; second < durationSec; second += 1) {
       await clock.advance(500);
       sendPackets(effort);
@@ -74,7 +57,7 @@ export async function launchRideRig({
   /** Resolves when "Get ready" is over. */
   async function startWorkout(workoutOverrides?: Partial<WorkoutTemplate>): Promise<void> {
     rides.startRide({ mode: 'interval', workout: buildWorkout(workoutOverrides) });
-    await pedal(GET_READY_SEC, STOPPED);
+    await pedalSeconds(GET_READY_SEC, STOPPED);
   }
 
   async function getSavedRide(sessionId?: string | null) {
@@ -100,10 +83,10 @@ export async function launchRideRig({
   }
 
   /** Kills this app and launches another on its database, `awayMs` later. */
-  async function relaunch(awayMs = 0) {
+  async function relaunchApp(awayMs = 0) {
     await clock.advance(0);
     app.stop();
-    return launchRideRig({
+    return launchRideFixture({
       clock: new VirtualClock(clock.getWallClockMs() + awayMs),
       database: platform.database,
     });
@@ -114,7 +97,6 @@ export async function launchRideRig({
   sendPackets(STOPPED);
 
   const getState = rides.store.getState;
-  const actions = { sendPackets, pedal, startWorkout, endRide, relaunch };
   return {
     app,
     rides,
@@ -128,14 +110,25 @@ export async function launchRideRig({
     getState,
     getSavedRide,
     countRows,
-    ...actions,
+    sendPackets,
+    pedalSeconds,
+    startWorkout,
+    endRide,
+    relaunchApp,
   };
 }
 
-export type RideRig = Awaited<ReturnType<typeof launchRideRig>>;
+export type RideFixture = Awaited<ReturnType<typeof launchRideFixture>>;
 
-export async function startFreeRide(): Promise<RideRig> {
-  const rig = await launchRideRig();
-  rig.rides.startRide({ mode: 'free' });
-  return rig;
+export async function startFreeRide(): Promise<RideFixture> {
+  const fixture = await launchRideFixture();
+  fixture.rides.startRide({ mode: 'free' });
+  return fixture;
+}
+
+/** Resolves when "Get ready" is over. */
+export async function startIntervalRide(overrides?: Partial<WorkoutTemplate>): Promise<RideFixture> {
+  const fixture = await launchRideFixture();
+  await fixture.startWorkout(overrides);
+  return fixture;
 }
