@@ -38,7 +38,7 @@ export default function TrainScreen() {
         workoutQuery={workoutQuery}
         selectedMode={request.mode}
         onSelect={setSelectedMode}
-        onHintsLayout={() => scrollRef.current?.scrollToEnd()}
+        onWarningLayout={() => scrollRef.current?.scrollToEnd()}
       />
     </Screen>
   );

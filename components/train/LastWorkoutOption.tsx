@@ -1,20 +1,23 @@
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Card, PressableCard } from '@/components/ui/Card';
 import { RIDE_ICONS } from '@/components/ui/rideIcons';
-import { ActionRow, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { WorkoutProfile } from '@/components/workouts/WorkoutProfile';
 import { getPlanDurationSec } from '@/src/domain/plan';
+import { PRESET_WORKOUTS } from '@/src/domain/presets';
 import type { WorkoutTemplate } from '@/src/domain/workout';
 import type { DataQuery } from '@/src/hooks/useDataQuery';
+import { useThemeColors } from '@/src/hooks/useTheme';
 import { isDurationVariable } from '@/src/utils/describeWorkout';
 import { formatCount, formatRoundedDuration } from '@/src/utils/format';
 
 import { RideOption, type RideSelection } from './RideOption';
 
-const PROFILE_HEIGHT = 32;
+const PROFILE_HEIGHT = 40;
 
 interface LastWorkoutOptionProps extends RideSelection {
   query: DataQuery<WorkoutTemplate | null>;
@@ -28,6 +31,22 @@ function describeLastWorkout(workout: WorkoutTemplate): string {
     ...(workout.rounds > 1 ? [formatCount(workout.rounds, 'round')] : []),
     isDurationVariable(workout) ? `up to ${duration}` : duration,
   ].join(' · ');
+}
+
+function ChooseWorkoutCard() {
+  const colors = useThemeColors();
+  const [examplePreset] = PRESET_WORKOUTS;
+  return (
+    <PressableCard className="pt-0" onPress={() => router.navigate('/workouts')}>
+      <Row
+        {...RIDE_ICONS.interval}
+        title="Choose a workout"
+        subtitle={`${PRESET_WORKOUTS.length} presets, or build your own`}
+        accessory={<ChevronRight size={20} color={colors.muted} />}
+      />
+      {examplePreset && <WorkoutProfile structure={examplePreset} height={PROFILE_HEIGHT} />}
+    </PressableCard>
+  );
 }
 
 export function LastWorkoutOption({ query, ...selection }: LastWorkoutOptionProps) {
@@ -47,18 +66,7 @@ export function LastWorkoutOption({ query, ...selection }: LastWorkoutOptionProp
   }
 
   const workout = query.data;
-  if (!workout) {
-    return (
-      <Card className="py-0">
-        <ActionRow
-          {...RIDE_ICONS.interval}
-          title="Choose a workout"
-          subtitle="Intervals, tests or your own"
-          onPress={() => router.navigate('/workouts')}
-        />
-      </Card>
-    );
-  }
+  if (!workout) return <ChooseWorkoutCard />;
   return (
     <RideOption
       {...selection}

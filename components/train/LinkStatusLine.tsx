@@ -2,7 +2,8 @@ import { DEVICE_KIND_LABELS } from '@/components/devices/deviceAppearance';
 import { ACTIVE_LINK_STATUSES, StatusLine, type Status } from '@/components/devices/StatusLine';
 import type { LinkState } from '@/src/bluetooth/link';
 import { getDeviceRole, type Device, type DeviceRole } from '@/src/domain/device';
-import { useBluetoothState, useLinkStatus, useLiveValue } from '@/src/hooks/useDevices';
+import { useBluetoothState, useLinkStatus } from '@/src/hooks/useDevices';
+import { useLiveValue } from '@/src/hooks/useLiveValue';
 import { formatNumber } from '@/src/utils/format';
 
 const STATUSES: Record<LinkState, Status> = {

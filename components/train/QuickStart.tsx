@@ -13,11 +13,11 @@ import { Zone2Hints } from './Zone2Hints';
 
 interface QuickStartProps extends RideSelection {
   workoutQuery: DataQuery<WorkoutTemplate | null>;
-  /** Called when hints appear, which on a small phone is below the fold. */
-  onHintsLayout: () => void;
+  /** Called when the heart rate warning appears, which on a small phone is below the fold. */
+  onWarningLayout: () => void;
 }
 
-export function QuickStart({ workoutQuery, onHintsLayout, ...selection }: QuickStartProps) {
+export function QuickStart({ workoutQuery, onWarningLayout, ...selection }: QuickStartProps) {
   const zone2Range = getZone2Range(useSettings());
   return (
     <>
@@ -34,7 +34,9 @@ export function QuickStart({ workoutQuery, onHintsLayout, ...selection }: QuickS
           mode="zone2"
           title={MODE_LABELS.zone2}
           subtitle={`Hold ${formatBpmRange(zone2Range)} bpm`}
-          hints={<Zone2Hints onLayout={onHintsLayout} />}
+          hints={
+            <Zone2Hints isSelected={selection.selectedMode === 'zone2'} onWarningLayout={onWarningLayout} />
+          }
         />
         <LastWorkoutOption {...selection} query={workoutQuery} />
       </View>

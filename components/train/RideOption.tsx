@@ -20,7 +20,7 @@ interface RideOptionProps extends RideSelection {
   title: string;
   subtitle: string;
   drawing?: ReactNode;
-  /** Shown while the option is selected, outside its touch target. */
+  /** Drawn outside the option's touch target. */
   hints?: ReactNode;
 }
 
@@ -59,7 +59,7 @@ export function RideOption({
         <Row {...RIDE_ICONS[mode]} title={title} subtitle={subtitle} accessory={radio} />
         {drawing ? <View className="pb-3.5">{drawing}</View> : null}
       </SpringPressable>
-      {isSelected && hints}
+      {hints}
     </Card>
   );
 }

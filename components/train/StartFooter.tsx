@@ -2,25 +2,26 @@ import Play from 'lucide-react-native/icons/play';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useLinkStatus } from '@/src/hooks/useDevices';
 import { useStartRide } from '@/src/hooks/useStartRide';
 import type { RideRequest } from '@/src/services/ride/rideState';
 
+import { useStartBlocker } from './useStartBlocker';
+
 export function StartFooter({ request }: { request: RideRequest }) {
   const startRide = useStartRide();
-  const isBikeConnected = useLinkStatus('bike').state === 'connected';
+  const blocker = useStartBlocker();
   return (
     <>
-      {!isBikeConnected && (
+      {blocker && (
         <Text variant="caption" className="text-center">
-          Connect your bike to start
+          {blocker.message}
         </Text>
       )}
       <Button
         label="Start"
         icon={Play}
         isIconFilled
-        isDisabled={!isBikeConnected}
+        isDisabled={blocker !== null}
         onPress={() => startRide(request)}
       />
     </>

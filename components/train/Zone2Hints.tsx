@@ -9,25 +9,33 @@ import { useSettings } from '@/src/hooks/useSettings';
 
 import { HintRow } from './HintRow';
 
-export function Zone2Hints({ onLayout }: { onLayout: () => void }) {
+interface Zone2HintsProps {
+  isSelected: boolean;
+  onWarningLayout: () => void;
+}
+
+export function Zone2Hints({ isSelected, onWarningLayout }: Zone2HintsProps) {
   const { maxHr, isMaxHrSet, zone2LowBpm } = useSettings();
   const hasHrSource = useLinkStatus('hr').state === 'connected';
+  const hasWarning = isSelected && !hasHrSource;
   const isRangeAssumed = !isMaxHrSet && zone2LowBpm === null;
 
-  if (hasHrSource && !isRangeAssumed) return null;
+  if (!hasWarning && !isRangeAssumed) return null;
 
   return (
-    <View aria-live="polite" className="px-3.5" onLayout={onLayout}>
+    <View aria-live="polite" className="px-3.5">
       <Divider />
-      {!hasHrSource && (
-        <HintRow
-          icon={TriangleAlert}
-          tone="warning"
-          message="Zone 2 needs heart rate"
-          actionLabel="Connect"
-          spokenActionLabel="Connect a heart rate source"
-          onPress={() => router.navigate('/scan')}
-        />
+      {hasWarning && (
+        <View onLayout={onWarningLayout}>
+          <HintRow
+            icon={TriangleAlert}
+            tone="warning"
+            message="Zone 2 needs heart rate"
+            actionLabel="Connect"
+            spokenActionLabel="Connect a heart rate source"
+            onPress={() => router.navigate('/scan')}
+          />
+        </View>
       )}
       {isRangeAssumed && (
         <HintRow

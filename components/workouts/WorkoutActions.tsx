@@ -4,27 +4,24 @@ import Copy from 'lucide-react-native/icons/copy';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 
+import { useStartBlocker } from '@/components/train/useStartBlocker';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { WorkoutTemplate } from '@/src/domain/workout';
-import { useLinkStatus } from '@/src/hooks/useDevices';
 import { useStartRide } from '@/src/hooks/useStartRide';
 
 /** Duplicate and Start, with a way to Scan while Start is waiting for the bike. */
 export function WorkoutActions({ workout }: { workout: WorkoutTemplate }) {
-  const { state } = useLinkStatus('bike');
+  const blocker = useStartBlocker();
   const startRide = useStartRide();
-  const isConnected = state === 'connected';
   return (
     <>
-      {!isConnected && (
+      {blocker && (
         <View className="flex-row items-center gap-3">
-          <Text className="flex-1 font-bold">
-            {state === 'connecting' || state === 'lost'
-              ? 'Waiting for your bike…'
-              : 'Connect your bike to start'}
-          </Text>
-          <Button label="Scan" icon={Bluetooth} size="small" onPress={() => router.navigate('/scan')} />
+          <Text className="flex-1 font-bold">{blocker.message}</Text>
+          {blocker.cause === 'bike' && (
+            <Button label="Scan" icon={Bluetooth} size="small" onPress={() => router.navigate('/scan')} />
+          )}
         </View>
       )}
       <View className="flex-row gap-2.5">
@@ -39,7 +36,7 @@ export function WorkoutActions({ workout }: { workout: WorkoutTemplate }) {
           label="Start"
           icon={Play}
           isIconFilled
-          isDisabled={!isConnected}
+          isDisabled={blocker !== null}
           className="flex-1"
           onPress={() => startRide({ mode: 'interval', workout })}
         />

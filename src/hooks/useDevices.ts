@@ -1,5 +1,3 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { BluetoothState } from '@/src/bluetooth/bleTransport';
@@ -22,22 +20,6 @@ export function useBluetoothState(): BluetoothState | null {
 /** Most recently connected first. */
 export function useRememberedDevices(): readonly RememberedDevice[] {
   return useStore(useApp().devices.rememberedStore, ({ devices }) => devices);
-}
-
-/** The bike's rpm or the heart rate source's bpm. It updates only while the calling screen is focused. */
-export function useLiveValue(role: DeviceRole): number | null {
-  const { bikeLink, hrLink } = useApp().devices;
-  const [value, setValue] = useState<number | null>(null);
-  useFocusEffect(
-    useCallback(
-      () =>
-        role === 'bike'
-          ? bikeLink.subscribeToReadings(({ rpm }) => setValue(rpm))
-          : hrLink.subscribeToReadings(({ bpm }) => setValue(bpm)),
-      [role, bikeLink, hrLink],
-    ),
-  );
-  return value;
 }
 
 export function useDisconnect(): (role: DeviceRole) => void {

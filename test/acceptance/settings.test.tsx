@@ -142,6 +142,15 @@ describe('audio cues', () => {
   });
 });
 
+it('forgets a device after a confirmation', async () => {
+  await renderApp({ initialUrl: '/settings', prepare: ({ app, bike }) => app.devices.connect(bike.device) });
+
+  await press('Forget Echo Bike 004130');
+  await press('Forget');
+
+  expect(screen.getByText('No remembered devices yet')).toBeOnTheScreen();
+});
+
 describe('About', () => {
   it('gives the version and says that the app is independent', async () => {
     await renderApp({ initialUrl: '/about' });

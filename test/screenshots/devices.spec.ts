@@ -1,5 +1,6 @@
 import { captureState } from '../browser/captureState';
 import { advanceSeconds, connectDevices, expect, openApp, pressButton, test } from '../browser/fixtures';
+import { buildWorkout } from '../support/buildWorkout';
 
 const setBluetoothState = (page, state) =>
   page.evaluate((state) => squall.devices.bleTransport.setState(state), state);
@@ -89,32 +90,48 @@ test('Scan with nothing to list', async ({ page }) => {
   await pressButton(page, 'Scan again');
   await captureWhenVisible(page, 'Location is off', 'scan-location-off');
 
+  await page.evaluate(() => void (squall.devices.bleTransport.scanFailure = 'failed'));
+  await pressButton(page, 'Scan again');
+  await captureWhenVisible(page, 'The search couldn’t start', 'scan-failed');
+
   await setBluetoothState(page, 'poweredOff');
   await captureWhenVisible(page, 'The search then starts by itself', 'scan-bluetooth-off');
 
   await setBluetoothState(page, 'unauthorized');
   await captureWhenVisible(page, 'Allow Bluetooth', 'scan-permission-denied', { hasLandscape: true });
+
+  await setBluetoothState(page, 'unsupported');
+  await captureWhenVisible(page, 'No Bluetooth on this device', 'scan-unsupported');
+});
+
+test('Train while the database is busy or failing', async ({ page }) => {
+  await openApp(page);
+  await connectDevices(page);
+  await page.evaluate(() => {
+    squall.platform.fileTransfer.shareFile = () => new Promise(() => undefined);
+    void squall.app.transfer.backUp();
+  });
+  await captureWhenVisible(page, 'Start in a moment', 'train-backing-up');
+
+  await openApp(page);
+  await page.evaluate(() => {
+    squall.platform.database.selectRows = () => Promise.reject(new Error('disk I/O error'));
+    squall.app.dataChanges.emit('workouts');
+  });
+  await captureWhenVisible(page, 'Couldn’t be loaded', 'train-last-workout-error');
 });
 
 test('Train with a last used workout', async ({ page }) => {
   await openApp(page);
   await connectDevices(page);
-  await page.evaluate(async () => {
-    const { workouts, rides } = squall.app;
-    const structure = { rounds: 8, workSec: 20, restSec: 10, warmupSec: 300, cooldownSec: 180 };
-    const options = {
-      workCalorieGoal: null,
-      isRoundDurationFixed: false,
-      targetWatts: null,
-      audioCues: false,
-    };
-    const id = await workouts.saveWorkout({
-      name: 'Friday finisher with the long warm-up 40',
-      ...structure,
-      ...options,
-    });
-    rides.startRide({ mode: 'interval', workout: await workouts.getWorkout(id) });
-  });
+  const structure = { rounds: 8, warmupSec: 300, cooldownSec: 180 };
+  await page.evaluate(
+    async (workout) => {
+      await squall.app.workouts.saveWorkout(workout, workout.id);
+      squall.app.rides.startRide({ mode: 'interval', workout });
+    },
+    buildWorkout({ ...structure, name: 'Friday finisher with the long warm-up 40', audioCues: false }),
+  );
   await advanceSeconds(page, 30);
   await page.evaluate(() => squall.app.rides.end());
   await page.waitForFunction(() => squall.app.rides.store.getState().status === 'idle');

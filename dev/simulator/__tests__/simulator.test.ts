@@ -14,7 +14,7 @@ async function setUpRide(request) {
   return {
     clock,
     getRide: app.rides.store.getState,
-    choose: (title, label) => controls.find((control) => control.title === title).options[label](),
+    selectOption: (title, label) => controls.find((control) => control.title === title).options[label](),
   };
 }
 
@@ -38,22 +38,22 @@ it('holds Zone 2 in that mode', async () => {
 });
 
 it('sends the chosen steady power and heart rate in place of the planned effort', async () => {
-  const { clock, getRide, choose } = await setUpRide({ mode: 'free' });
+  const { clock, getRide, selectOption } = await setUpRide({ mode: 'free' });
 
-  choose('Effort', 'Steady 200 W');
-  choose('Heart rate', '140 bpm');
+  selectOption('Effort', 'Steady 200 W');
+  selectOption('Heart rate', '140 bpm');
   await clock.advance(5000);
 
   expect(getRide()).toMatchObject({ watts: 200, hr: 140 });
 });
 
 it('resumes an auto-paused ride when the effort follows the ride again', async () => {
-  const { clock, getRide, choose } = await setUpRide({ mode: 'free' });
-  choose('Effort', 'Stop');
+  const { clock, getRide, selectOption } = await setUpRide({ mode: 'free' });
+  selectOption('Effort', 'Stop');
   await clock.advance(20_000);
   expect(getRide().status).toBe('autoPaused');
 
-  choose('Effort', 'Follow the ride');
+  selectOption('Effort', 'Follow the ride');
   await clock.advance(2000);
 
   expect(getRide().status).toBe('active');
@@ -63,9 +63,9 @@ it.each([
   ['Drop for 20 s', false],
   ['Drop for good', true],
 ])('after "%s" and 25 s, isBikeLost is %s', async (label, isBikeLost) => {
-  const { clock, getRide, choose } = await setUpRide({ mode: 'free' });
+  const { clock, getRide, selectOption } = await setUpRide({ mode: 'free' });
 
-  choose('Bike link', label);
+  selectOption('Bike link', label);
   await clock.advance(19_000);
   expect(getRide().isBikeLost).toBe(true);
 
