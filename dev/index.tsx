@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './browser/coveredScreens.css';
 
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';

@@ -53,7 +53,7 @@ const MEASURES: readonly Measure[] = [
 function MeasureRow({ measure, value }: { measure: Measure; value: number }) {
   const { name, unit, fractionDigits, meaning, negativeMeaning = meaning } = measure;
   const valueText = formatNumber(value, fractionDigits);
-  const sentence = value < 0 ? negativeMeaning : meaning;
+  const sentence = Number(value.toFixed(fractionDigits)) < 0 ? negativeMeaning : meaning;
   return (
     <View
       accessible

@@ -24,6 +24,7 @@ import { getIntervalTitle } from '@/src/utils/labels';
 import { mergeClasses } from '@/src/utils/mergeClasses';
 
 import { getIntervalOutcome } from './intervalOutcome';
+import { getKnownTotals } from './knownTotals';
 import { ShowAllButton } from './ShowAllButton';
 
 /** A ten-round workout with its warm-up and cool-down is listed whole. */
@@ -51,13 +52,13 @@ function buildColumns(units: Units): Column[] {
       title: 'Cal',
       spokenUnit: 'calories',
       widthClass: 'flex-[44]',
-      formatCell: (row) => formatNumber(row.calories),
+      formatCell: (row) => formatNumber(getKnownTotals(row).calories),
     },
     {
       title: unit,
       spokenUnit: unit,
       widthClass: 'flex-[46]',
-      formatCell: (row) => formatDistance(row.distanceM, units),
+      formatCell: (row) => formatDistance(getKnownTotals(row).distanceM, units),
     },
     {
       title: 'Pace',

@@ -23,7 +23,7 @@ import { TimeInRangeCard } from './TimeInRangeCard';
 import { ZonesCard } from './ZonesCard';
 
 function Zone2Card({ detail: { session } }: { detail: SessionDetail }) {
-  if (session.timeInZone2Sec === null || session.avgHr === null) return null;
+  if (session.timeInZone2Sec === null) return null;
   return (
     <TimeInRangeCard
       title="Time in Zone 2"
@@ -37,7 +37,7 @@ function Zone2Card({ detail: { session } }: { detail: SessionDetail }) {
 
 function TargetCard({ detail: { session, intervals } }: { detail: SessionDetail }) {
   const workSec = getSum(getWorkIntervals(intervals).map((interval) => interval.durationSec));
-  if (session.timeOnTargetSec === null || !session.structure || workSec === 0) return null;
+  if (session.timeOnTargetSec === null || !session.structure) return null;
   return (
     <TimeInRangeCard
       title="Time on target"

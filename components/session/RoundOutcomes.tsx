@@ -12,51 +12,48 @@ import { useThemeColors } from '@/src/hooks/useTheme';
 import { formatCount } from '@/src/utils/format';
 import { mergeClasses } from '@/src/utils/mergeClasses';
 
-function RoundOutcome({ interval }: { interval: Interval }) {
+function RoundOutcome({ round, isMade }: { round: number; isMade: boolean }) {
   const colors = useThemeColors();
-  const isMade = isGoalReached(interval);
   const tone = isMade ? 'success' : 'danger';
   const Icon = isMade ? Check : X;
   return (
     <View
       accessible
       role="img"
-      aria-label={`Round ${interval.round} ${isMade ? 'made' : 'missed'}`}
+      aria-label={`Round ${round} ${isMade ? 'made' : 'missed'}`}
       className="w-[10%] p-0.5"
     >
       <View className={mergeClasses('items-center rounded-lg pb-1 pt-0.5', TINT_CLASSES[tone])}>
-        <NumberText
-          adjustsFontSizeToFit
-          value={String(interval.round)}
-          size={14}
-          className={TEXT_CLASSES[tone]}
-        />
+        <NumberText adjustsFontSizeToFit value={String(round)} size={14} className={TEXT_CLASSES[tone]} />
         <Icon size={13} color={colors[tone]} strokeWidth={3} />
       </View>
     </View>
   );
 }
 
-/** Marks each round of a workout with a calorie goal as made or missed. */
+/** Marks each round of a workout with a calorie goal as made or missed. A round that was not ridden is missed. */
 export function RoundOutcomes({
   intervals,
   goalCalories,
+  roundCount,
 }: {
   intervals: readonly Interval[];
   goalCalories: number;
+  roundCount: number;
 }) {
-  const rounds = getWorkIntervals(intervals);
-  if (rounds.length === 0) return null;
+  const madeRounds = getWorkIntervals(intervals)
+    .filter(isGoalReached)
+    .map(({ round }) => round);
+  const rounds = Array.from({ length: roundCount }, (_, index) => index + 1);
   return (
     <>
       <Divider />
       <Text variant="caption">
-        You reached {goalCalories} cal in {rounds.filter(isGoalReached).length} of{' '}
-        {formatCount(rounds.length, 'round')}
+        You reached {goalCalories} cal in {madeRounds.length} of {formatCount(roundCount, 'round')}
       </Text>
       <View className="-m-0.5 flex-row flex-wrap">
-        {rounds.map((interval) => (
-          <RoundOutcome key={interval.id} interval={interval} />
+        {rounds.map((round) => (
+          <RoundOutcome key={round} round={round} isMade={madeRounds.includes(round)} />
         ))}
       </View>
     </>

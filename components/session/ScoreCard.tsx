@@ -81,7 +81,11 @@ export function ScoreCard({ detail, structure, bestOtherAttempt }: ScoreCardProp
         <UnrankedScore detail={detail} structure={structure} />
       )}
       {structure.workCalorieGoal !== null && structure.rounds > 1 && (
-        <RoundOutcomes intervals={detail.intervals} goalCalories={structure.workCalorieGoal} />
+        <RoundOutcomes
+          roundCount={structure.rounds}
+          intervals={detail.intervals}
+          goalCalories={structure.workCalorieGoal}
+        />
       )}
     </Card>
   );

@@ -16,6 +16,8 @@ import {
   formatSpokenDuration,
 } from '@/src/utils/format';
 
+import { getKnownTotals } from './knownTotals';
+
 /** Longer totals, such as 1:00:00 or 123.45, need the smaller size to fit a third of a narrow phone. */
 const MAX_LARGE_TOTAL_LENGTH = 5;
 
@@ -101,7 +103,8 @@ export function StatisticsCard({ statistics, samples, pausedSec = 0 }: Statistic
   const durationSec = samples.length;
   const missingSec = samples.filter(isSampleMissing).length;
   const time = formatDuration(durationSec);
-  const distance = formatDistance(statistics.distanceM, units);
+  const { calories, distanceM } = getKnownTotals(statistics);
+  const distance = formatDistance(distanceM, units);
   const pace = formatPace(getAveragePaceSecPerKm(durationSec, statistics.distanceM), units);
   const totalSize = Math.max(time.length, distance.length) > MAX_LARGE_TOTAL_LENGTH ? 24 : 32;
 
@@ -109,7 +112,7 @@ export function StatisticsCard({ statistics, samples, pausedSec = 0 }: Statistic
     <Card className="gap-2.5">
       <View className="flex-row gap-1">
         <Total label="Time" value={time} spokenValue={formatSpokenDuration(durationSec)} size={totalSize} />
-        <Total label="Calories" value={formatNumber(statistics.calories)} size={totalSize} />
+        <Total label="Calories" value={formatNumber(calories)} size={totalSize} />
         <Total label="Distance" value={distance} unit={unit} size={totalSize} />
       </View>
       <Divider />

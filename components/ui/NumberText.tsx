@@ -26,13 +26,18 @@ export function NumberText({
   style,
   ...props
 }: NumberTextProps) {
+  // With a fixed line height, iOS shrinks the text to 4 pt when rounding leaves its frame a fraction too short.
+  const lineStyle = props.adjustsFontSizeToFit
+    ? { includeFontPadding: false }
+    : { lineHeight: Math.round(size * LINE_HEIGHT_RATIO) };
   return (
     <NativeText
       numberOfLines={1}
       maxFontSizeMultiplier={1.3}
       className={mergeClasses('font-number text-foreground', className)}
       style={[
-        { fontSize: size, lineHeight: Math.round(size * LINE_HEIGHT_RATIO), fontVariant: ['tabular-nums'] },
+        { fontSize: size, fontVariant: ['tabular-nums'] },
+        lineStyle,
         value === MISSING_VALUE && { letterSpacing: size * MISSING_VALUE_SPACING_RATIO },
         style,
       ]}

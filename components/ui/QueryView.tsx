@@ -21,8 +21,13 @@ export function QueryView<Data>({ query, subject, children }: QueryViewProps<Dat
   if (query.status === 'ready') return children(query.data);
   if (query.status === 'loading') {
     return (
-      <View className="grow items-center justify-center py-12">
-        <ActivityIndicator aria-label={`Loading ${subject}`} size="large" color={colors.primary} />
+      <View
+        accessible
+        role="progressbar"
+        aria-label={`Loading ${subject}`}
+        className="grow items-center justify-center py-12"
+      >
+        <ActivityIndicator aria-hidden size="large" color={colors.primary} />
       </View>
     );
   }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Platform, Pressable, View, type PressableProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { useHaptics } from '@/src/hooks/usePlatform';
@@ -8,6 +8,9 @@ import { mergeClasses } from '@/src/utils/mergeClasses';
 const PRESSED_SCALE = 0.97;
 const SPRING = { damping: 20, stiffness: 340, mass: 0.35 };
 const FILL_PARENT = { flexGrow: 1 };
+
+/** iOS has no tab trait, so VoiceOver would read a tab as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface SpringPressableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
   children: ReactNode;
@@ -24,11 +27,14 @@ export function SpringPressable({
   onPress,
   className,
   containerClassName,
+  role = 'button',
   ...props
 }: SpringPressableProps) {
   const haptics = useHaptics();
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  // On a phone, a growing child stretches an unsized parent to all the height that is available.
+  const fillStyle = containerClassName ? FILL_PARENT : undefined;
 
   function handlePress() {
     haptics.play('tap');
@@ -37,7 +43,7 @@ export function SpringPressable({
 
   return (
     <Pressable
-      role="button"
+      role={role === 'tab' ? TAB_ROLE : role}
       className={containerClassName}
       onPress={handlePress}
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING))}
@@ -45,8 +51,10 @@ export function SpringPressable({
       {...props}
     >
       {({ pressed }) => (
-        <Animated.View style={[FILL_PARENT, animatedStyle]}>
-          <View className={mergeClasses('grow', className, pressed && 'opacity-80')}>{children}</View>
+        <Animated.View style={[fillStyle, animatedStyle]}>
+          <View style={fillStyle} className={mergeClasses(className, pressed && 'opacity-80')}>
+            {children}
+          </View>
         </Animated.View>
       )}
     </Pressable>

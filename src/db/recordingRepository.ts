@@ -4,13 +4,8 @@ import type { Sample, SessionSetup } from '@/src/domain/session';
 import type { SqlConnection } from './database';
 import { insertRows } from './insertRows';
 import type { QueryQueue } from './queryQueue';
-import {
-  convertRowToSetup,
-  convertSetupToRow,
-  insertSamples,
-  selectSamples,
-  type SetupRow,
-} from './sessionRows';
+import { insertSamples, selectSamples } from './sampleRows';
+import { convertRowToSetup, convertSetupToRow, type SetupRow } from './setupRows';
 
 interface RideProgress {
   setup: SessionSetup;

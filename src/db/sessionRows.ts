@@ -4,9 +4,6 @@ import type { HealthSyncState, Score, Session, SessionState } from '@/src/domain
 import { convertRowToSetup, convertSetupToRow, type SetupRow } from './setupRows';
 import { convertRowToStatistics, convertStatisticsToRow, type StatisticsRow } from './statisticsRows';
 
-export { insertSamples, selectSamples } from './sampleRows';
-export { convertRowToSetup, convertSetupToRow, type SetupRow };
-
 /** A finished ride's row in `sessions`, without its `key`. */
 export interface SessionRow extends SetupRow, StatisticsRow {
   state: SessionState;

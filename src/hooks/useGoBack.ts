@@ -6,7 +6,8 @@ export function useGoBack(): () => void {
   const navigation = useNavigation();
   return useCallback(() => {
     if (!navigation.isFocused()) return;
-    if (router.canGoBack()) router.back();
+    // Not router.back(): it is queued, so the screen would still be focused for a second tap.
+    if (navigation.canGoBack()) navigation.goBack();
     else router.replace('/');
   }, [navigation]);
 }

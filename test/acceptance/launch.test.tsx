@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/SpringPressable';
 import { NodeDatabase } from '@/dev/NodeDatabase';
 import { THEME_COLORS } from '@/src/theme/tokens';
 import { press, renderApp } from '@/test/support/renderApp';
@@ -8,7 +9,7 @@ it('shows the four tabs', async () => {
   await renderApp();
 
   for (const name of ['Train', 'Workouts', 'History', 'Settings']) {
-    expect(screen.getByRole('tab', { name })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name })).toBeOnTheScreen();
   }
 });
 

@@ -113,6 +113,12 @@ describe('Summary', () => {
     expect(screen.queryByText('Time in zones')).toBeNull();
   });
 
+  it('shows the totals as missing when the bike sent nothing', async () => {
+    await renderRides(SUMMARY, [{ segments: [{ durationSec: 90, watts: null }] }]);
+
+    expectLabels('Calories, --');
+  });
+
   it('shows no NaN or Infinity for a ride with no samples', async () => {
     await renderRides(SUMMARY, [
       { structure: buildStructure({ targetWatts: 200, workCalorieGoal: 5 }), segments: [] },
@@ -174,6 +180,14 @@ describe('the score', () => {
     await renderRides(SUMMARY, [{ structure, boundaries, segments: [{ durationSec: 108 }] }]);
 
     expectLabels('Round 1 made', 'Round 2 missed');
+  });
+
+  it('counts a round that was not ridden as missed', async () => {
+    const structure = buildStructure({ rounds: 3, workSec: 60, workCalorieGoal: 12 });
+    const boundaries = buildBoundaries([{ kind: 'work', round: 1, durationSec: 48, endReason: 'goal' }]);
+    await renderRides(SUMMARY, [{ structure, boundaries, segments: [{ durationSec: 48 }] }]);
+
+    expect(screen.getByText('You reached 12 cal in 1 of 3 rounds')).toBeOnTheScreen();
   });
 });
 

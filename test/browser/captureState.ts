@@ -49,7 +49,8 @@ function findSmallTargets(page: Page) {
 function measureOverflow(page: Page) {
   return page.evaluate(() => {
     const scrollViews = [...document.querySelectorAll('div')].filter(
-      (view) => getComputedStyle(view).overflowY === 'auto',
+      (view) =>
+        getComputedStyle(view).overflowY === 'auto' && view.checkVisibility({ visibilityProperty: true }),
     );
     return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
   });

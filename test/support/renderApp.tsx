@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { BackHandler, DeviceEventEmitter, Dimensions } from 'react-native';
 
+import { TAB_ROLE } from '@/components/ui/SpringPressable';
 import { AppContext } from '@/src/hooks/useApp';
 
 import { launchTestApp, type TestApp, type TestAppOptions } from './launchTestApp';
@@ -61,7 +62,7 @@ export async function renderApp({ initialUrl = '/', prepare, ...options }: Rende
 
 /** Presses the control with this accessible name, and lets the result settle. */
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole(role === 'tab' ? TAB_ROLE : role, { name }));
   await advanceTime();
 }
 
