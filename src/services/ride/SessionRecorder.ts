@@ -108,7 +108,7 @@ export class SessionRecorder {
     if (this.isStartCueDeferred) this.addStartCue();
   }
 
-  /** Ignored once a countdown is running: the step is about to end, and a skip would hit the next one. */
+  /** Ignored once a countdown is running: the step would end before the skip's own count does. */
   requestSkip(): void {
     if (this.status === 'paused') this.skipNow();
     else if (this.status === 'active' && this.sequencer.step && this.getCountdownCount() === null) {

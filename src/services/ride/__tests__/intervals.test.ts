@@ -98,6 +98,15 @@ describe('Skip', () => {
     expect(fixture.getState().skipCount).toBe(2);
   });
 
+  it('is ignored in the last 3 s of a step', async () => {
+    const fixture = await startIntervalRide();
+    await fixture.pedalSeconds(18);
+
+    fixture.rides.requestSkip();
+
+    expect(fixture.getState()).toMatchObject({ skipCount: null, countdownCount: 2 });
+  });
+
   it.each(['cancelSkip', 'pause'] as const)('is cancelled by %s', async (control) => {
     const fixture = await startIntervalRide();
     fixture.rides.requestSkip();

@@ -1,4 +1,10 @@
-import { launchRideFixture, startIntervalRide, STOPPED } from '@/test/support/launchRideFixture';
+import { SCRIPTED_BIKE } from '@/dev/replay/scriptedDevices';
+import {
+  launchRideFixture,
+  startFreeRide,
+  startIntervalRide,
+  STOPPED,
+} from '@/test/support/launchRideFixture';
 
 const MINUTE_MS = 60_000;
 
@@ -22,8 +28,7 @@ describe('an interrupted ride', () => {
   });
 
   it('is offered when it was paused', async () => {
-    const firstFixture = await launchRideFixture();
-    firstFixture.rides.startRide({ mode: 'free' });
+    const firstFixture = await startFreeRide();
     await firstFixture.pedalSeconds(5);
     firstFixture.rides.pause();
 
@@ -41,8 +46,7 @@ describe('an interrupted ride', () => {
   });
 
   it('is never the ride in progress', async () => {
-    const fixture = await launchRideFixture();
-    fixture.rides.startRide({ mode: 'free' });
+    const fixture = await startFreeRide();
     await fixture.pedalSeconds(5);
 
     await fixture.rides.loadInterruptedRide();
@@ -189,6 +193,47 @@ describe('Continue ride', () => {
     await fixture.pedalSeconds(2);
 
     expect((await fixture.endRide()).pauses).toEqual([{ atSec: 36, durationMs: MINUTE_MS + 5000 }]);
+  });
+
+  it('keeps the pauses from before the interruption', async () => {
+    const firstFixture = await startFreeRide();
+    await firstFixture.pedalSeconds(2);
+    firstFixture.rides.pause();
+    await firstFixture.pedalSeconds(3);
+    firstFixture.rides.resume();
+    await firstFixture.pedalSeconds(2);
+    const fixture = await firstFixture.relaunchApp(MINUTE_MS);
+
+    fixture.rides.continueInterruptedRide();
+    fixture.rides.resume();
+    await fixture.pedalSeconds(2);
+
+    expect((await fixture.endRide()).pauses).toEqual([
+      { atSec: 2, durationMs: 3000 },
+      { atSec: 4, durationMs: MINUTE_MS },
+    ]);
+  });
+
+  it('reports a bike that is still connecting as lost', async () => {
+    const fixture = await interruptWorkout();
+    fixture.bike.connectDelayMs = 5000;
+    void fixture.app.devices.connect(SCRIPTED_BIKE);
+
+    fixture.rides.continueInterruptedRide();
+
+    expect(fixture.getState().isBikeLost).toBe(true);
+  });
+
+  it('is not offered for a workout that was killed after its last step', async () => {
+    const firstFixture = await startIntervalRide({ rounds: 1 });
+    jest
+      .spyOn(firstFixture.app.sessionRepository, 'saveFinishedSession')
+      .mockRejectedValue(new Error('disk I/O error'));
+    await firstFixture.pedalSeconds(30);
+
+    const fixture = await firstFixture.relaunchApp();
+
+    expect(fixture.getState().interruptedRide).toMatchObject({ activeSec: 30, canContinue: false });
   });
 
   it('takes new counter baselines', async () => {

@@ -88,6 +88,16 @@ describe('auto-pause', () => {
     expect(fixture.getState()).toMatchObject({ status: 'active', distanceM: 16 });
   });
 
+  it('restarts the count on Resume', async () => {
+    const fixture = await startFreeRide();
+    await fixture.pedalSeconds(10, STOPPED);
+
+    fixture.rides.resume();
+    await fixture.pedalSeconds(9, STOPPED);
+
+    expect(fixture.getState().status).toBe('active');
+  });
+
   it('becomes a manual pause when the rider presses Pause', async () => {
     const fixture = await startFreeRide();
     await fixture.pedalSeconds(12, STOPPED);
