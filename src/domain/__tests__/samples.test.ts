@@ -1,6 +1,6 @@
 import { buildSamples } from '@/test/support/buildRecording';
 
-import { getCounterDelta, interpolateCounters } from '../samples';
+import { expireStaleSamples, getCounterDelta, interpolateCounters } from '../samples';
 
 describe('interpolateCounters', () => {
   it('is linear across missing samples', () => {
@@ -25,6 +25,24 @@ describe('interpolateCounters', () => {
     const samples = buildSamples([{ durationSec: 3, watts: null }, { durationSec: 1 }]);
 
     expect(interpolateCounters(samples).calories).toEqual([0, 0, 1, 1, 1]);
+  });
+});
+
+describe('expireStaleSamples', () => {
+  const repeatedPacket = { durationSec: 4, caloriesPerSec: 0, metersPerSec: 0 };
+  const dropout = { durationSec: 1, watts: null };
+  const getFreshWatts = (segments) => expireStaleSamples(buildSamples(segments)).map(({ watts }) => watts);
+
+  it('expires at most two repeated samples before a dropout', () => {
+    expect(getFreshWatts([repeatedPacket, dropout])).toEqual([200, 200, null, null, null]);
+  });
+
+  it('keeps repeated samples that no dropout follows', () => {
+    expect(getFreshWatts([repeatedPacket])).toEqual([200, 200, 200, 200]);
+  });
+
+  it('keeps the samples before a dropout whose counters still move', () => {
+    expect(getFreshWatts([{ durationSec: 3 }, dropout])).toEqual([200, 200, 200, null]);
   });
 });
 

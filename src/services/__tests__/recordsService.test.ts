@@ -58,6 +58,16 @@ describe('getRecords', () => {
     });
   });
 
+  it('holds no record from a ride with no bike data', async () => {
+    const { records } = await createRecordsFixture([{ segments: [{ durationSec: 60, watts: null }] }]);
+
+    expect(await records.getRecords(RIDE_START_MS)).toMatchObject({
+      power: [],
+      recentPower: [],
+      calories: [],
+    });
+  });
+
   it('gives an equalled power record to the earlier ride', async () => {
     const { records } = await createRecordsFixture([buildSprint(500), buildSprint(900), buildSprint(900)]);
 
@@ -200,6 +210,14 @@ describe('getAttempts', () => {
       best: { id: 'day-0' },
       latest: { id: 'day-1' },
     });
+  });
+
+  it('breaks a tie on EMOM rounds by the shorter work time', async () => {
+    const emom = buildStructure({ rounds: 1, workSec: 60, workCalorieGoal: 12, isRoundDurationFixed: true });
+    const rides = [40, 30, 50].map((durationSec) => ({ ...buildTimedAttempt(durationSec), structure: emom }));
+    const { records } = await createRecordsFixture(rides);
+
+    expect((await records.getAttempts(emom))?.best.id).toBe('day-1');
   });
 
   it('breaks a tie on calories by work energy', async () => {

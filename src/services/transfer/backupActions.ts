@@ -15,8 +15,6 @@ export interface BackupDependencies {
   fileTransfer: FileTransfer;
   clock: Clock;
   dataChanges: DataChanges;
-  /** Throws `TransferRefusedError` while a ride is being recorded. */
-  assertNoRideInProgress(): void;
   /** Called after a restore has replaced the stored settings. */
   onSettingsRestored(): Promise<void>;
 }
@@ -49,10 +47,7 @@ export function createBackupActions(dependencies: BackupDependencies) {
       if (pickedFile.sizeBytes !== null) checkBackupSize(pickedFile.sizeBytes);
       await pickedFile.copyTo(RESTORE_FILE_NAME);
       checkBackupHeader(await fileTransfer.readFileStart(RESTORE_FILE_NAME, HEADER_SIZE_BYTES));
-      const preview = await backupRepository.inspectBackup(await fileTransfer.resolvePath(RESTORE_FILE_NAME));
-      // The inspection of a large file takes long enough for the rider to start a ride.
-      dependencies.assertNoRideInProgress();
-      return preview;
+      return await backupRepository.inspectBackup(await fileTransfer.resolvePath(RESTORE_FILE_NAME));
     } catch (error) {
       await removeRestoreFile();
       throw error;

@@ -25,8 +25,7 @@ export interface TransferState {
   activity: TransferActivity | null;
 }
 
-interface TransferDependencies
-  extends ExportDependencies, Omit<BackupDependencies, 'assertNoRideInProgress'> {
+interface TransferDependencies extends ExportDependencies, BackupDependencies {
   eraseRepository: EraseRepository;
   isRideInProgress(): boolean;
   /** Called after Delete all data, to return everything held in memory to its first-run state. */
@@ -61,12 +60,7 @@ export function createTransferService(dependencies: TransferDependencies): Trans
   const { backupRepository, eraseRepository, fileTransfer, clock, dataChanges } = dependencies;
   const store = createStore<TransferState>(() => ({ activity: null }));
   const exportActions = createExportActions(dependencies);
-  const backupActions = createBackupActions({ ...dependencies, assertNoRideInProgress });
-
-  function assertNoRideInProgress(): void {
-    if (dependencies.isRideInProgress())
-      throw new TransferRefusedError('rideInProgress', 'a ride is in progress');
-  }
+  const backupActions = createBackupActions(dependencies);
 
   async function runActivity<Result>(activity: TransferActivity, task: () => Promise<Result>) {
     if (store.getState().activity !== null) return null;
@@ -80,7 +74,9 @@ export function createTransferService(dependencies: TransferDependencies): Trans
 
   /** These activities hold the query queue for seconds, during which a ride could not write its samples. */
   async function runBetweenRides<Result>(activity: TransferActivity, task: () => Promise<Result>) {
-    assertNoRideInProgress();
+    if (dependencies.isRideInProgress()) {
+      throw new TransferRefusedError('rideInProgress', `activity ${activity} cannot run during a ride`);
+    }
     return runActivity(activity, task);
   }
 
