@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { FadeIn } from '@/components/ui/FadeIn';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useRideState } from '@/src/hooks/useRide';
 import { formatCount } from '@/src/utils/format';
 
@@ -12,7 +13,6 @@ import type { BannerContent } from './bannerTypes';
 import { Figure } from './Figure';
 import type { LiveLayout, Size } from './liveLayout';
 import { joinSpokenParts } from './spokenLabels';
-import { useAnnouncement } from './useAnnouncement';
 
 const PADDING_HORIZONTAL = 16;
 const COLUMN_GAP = 12;

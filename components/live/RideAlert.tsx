@@ -4,12 +4,12 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { View } from 'react-native';
 
 import { SpringPressable } from '@/components/ui/SpringPressable';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useRideControls } from '@/src/hooks/useRide';
 import { ON_FILL_COLOR, ZONE_FILLS } from '@/src/theme/tokens';
 
 import { LiveText } from './LiveText';
 import { openScan } from './openScan';
-import { useAnnouncement } from './useAnnouncement';
 
 interface RideAlertProps {
   icon: LucideIcon;

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useRideControls, useRideState } from '@/src/hooks/useRide';
+import { useThrottledPress } from '@/src/hooks/useThrottledPress';
 
 import type { LiveLayout } from './liveLayout';
 import { hasRideEnded, isRidePaused } from './rideStatus';
@@ -20,12 +21,13 @@ export function RideControls({ layout, onEndPress }: { layout: LiveLayout; onEnd
 
   const hasEnded = hasRideEnded(status);
   const isStepInactive = hasEnded || status === 'getReady';
-  const pauseProps = isRidePaused(status)
-    ? ({ label: 'Resume', icon: Play, variant: 'primary', onPress: resume } as const)
-    : ({ label: 'Pause', icon: Pause, variant: 'inverse', onPress: pause } as const);
-  const skipProps = isSkipPending
-    ? { label: 'Cancel', onPress: cancelSkip }
-    : { label: 'Skip', icon: SkipForward, onPress: requestSkip };
+  const isPaused = isRidePaused(status);
+  const togglePause = useThrottledPress(isPaused ? resume : pause);
+  const toggleSkip = useThrottledPress(isSkipPending ? cancelSkip : requestSkip);
+  const pauseProps = isPaused
+    ? ({ label: 'Resume', icon: Play, variant: 'primary' } as const)
+    : ({ label: 'Pause', icon: Pause, variant: 'inverse' } as const);
+  const skipProps = isSkipPending ? { label: 'Cancel' } : { label: 'Skip', icon: SkipForward };
 
   return (
     <View className="flex-row" style={{ ...layout.controls, gap: layout.gap }}>
@@ -38,11 +40,18 @@ export function RideControls({ layout, onEndPress }: { layout: LiveLayout; onEnd
         onPress={onEndPress}
         className="w-[27%]"
       />
-      <Button {...SHARED_PROPS} {...pauseProps} isDisabled={isStepInactive} className="flex-1" />
+      <Button
+        {...SHARED_PROPS}
+        {...pauseProps}
+        onPress={togglePause}
+        isDisabled={isStepInactive}
+        className="flex-1"
+      />
       {hasSteps && (
         <Button
           {...SHARED_PROPS}
           {...skipProps}
+          onPress={toggleSkip}
           variant="secondary"
           isDisabled={isStepInactive}
           className="w-[27%]"

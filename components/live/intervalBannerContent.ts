@@ -89,13 +89,15 @@ export function describeInterval(
 
   const content = describeStep(state, step, structure);
   if (skipCount === null) return content;
+  // `nextStep` assumes that the step runs to its time, but a fixed round turns skipped work time into rest.
+  const isRestNext = step.kind === 'work' && structure.isRoundDurationFixed;
   return {
     ...content,
     subtitle: 'Skipping…',
     figure: String(skipCount),
     figureUnit: undefined,
     spokenFigure: formatSpokenDuration(skipCount),
-    detail: describeNextStep(state.nextStep, structure),
+    detail: isRestNext ? `Next: ${INTERVAL_KIND_LABELS.rest}` : describeNextStep(state.nextStep, structure),
     aside: undefined,
     spokenAside: undefined,
   };

@@ -7,6 +7,7 @@ import { ACTIVE_LINK_STATUSES, StatusLine } from '@/components/devices/StatusLin
 import { ActionRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { formatDeviceName, getDeviceRole, type Device } from '@/src/domain/device';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useConnectDevice } from '@/src/hooks/useConnectDevice';
 import { useLinkStatus, useRememberedDevices } from '@/src/hooks/useDevices';
 import { useNowMs } from '@/src/hooks/usePlatform';
@@ -27,6 +28,8 @@ export function DeviceRow({ device, rssiDbm }: { device: Device; rssiDbm: number
   const link = useLinkStatus(getDeviceRole(device.kind));
   const rememberedDevice = useRememberedDevices().find(({ id }) => id === device.id);
   const { connect, failure } = useConnectDevice();
+  const failureMessage = failure && `${FAILURE_MESSAGES[failure]} ${RETRY_ADVICE[device.kind]}`;
+  useAnnouncement(failureMessage);
   const state = link.device?.id === device.id ? link.state : 'off';
   const rowProps = {
     ...DEVICE_ICONS[device.kind],
@@ -56,9 +59,9 @@ export function DeviceRow({ device, rssiDbm }: { device: Device; rssiDbm: number
     );
   }
 
-  const failureText = failure && (
-    <Text variant="caption" aria-live="polite" className="text-danger">
-      {FAILURE_MESSAGES[failure]} {RETRY_ADVICE[device.kind]}
+  const failureText = failureMessage && (
+    <Text variant="caption" className="text-danger">
+      {failureMessage}
     </Text>
   );
   const detail = rememberedDevice ? describeLastUse(rememberedDevice, nowMs) : 'Tap to connect';

@@ -1,4 +1,5 @@
 import type { Device } from '@/src/domain/device';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useConnectDevice } from '@/src/hooks/useConnectDevice';
 import { useDisconnect, useLinkStatus } from '@/src/hooks/useDevices';
 
@@ -11,6 +12,8 @@ export function BikeHint({ bike }: { bike: Device }) {
   const { state } = useLinkStatus('bike');
   const disconnect = useDisconnect();
   const { connect, failure } = useConnectDevice();
+  const failureMessage = failure && 'No answer. Hold CONNECT first.';
+  useAnnouncement(failureMessage);
   const disconnectBike = () => disconnect('bike');
 
   if (state === 'connected') {
@@ -24,7 +27,7 @@ export function BikeHint({ bike }: { bike: Device }) {
   return (
     <HintRow
       tone={failure ? 'danger' : 'muted'}
-      message={failure ? 'No answer. Hold CONNECT first.' : HOLD_CONNECT_MESSAGE}
+      message={failureMessage ?? HOLD_CONNECT_MESSAGE}
       actionLabel="Reconnect"
       onPress={() => void connect(bike)}
     />

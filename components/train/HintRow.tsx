@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SpringPressable } from '@/components/ui/SpringPressable';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/src/hooks/useTheme';
+import { useThrottledPress } from '@/src/hooks/useThrottledPress';
 import type { Tone } from '@/src/theme/tokens';
 
 interface HintRowProps {
@@ -25,6 +26,7 @@ export function HintRow({
   onPress,
 }: HintRowProps) {
   const colors = useThemeColors();
+  const handlePress = useThrottledPress(onPress);
   return (
     <View className="flex-row items-center gap-2">
       {Icon && <Icon size={16} color={colors[tone]} strokeWidth={2.4} />}
@@ -33,7 +35,7 @@ export function HintRow({
       </Text>
       <SpringPressable
         aria-label={spokenActionLabel}
-        onPress={onPress}
+        onPress={handlePress}
         className="min-h-11 min-w-11 justify-center"
       >
         <Text variant="caption" className="text-right font-bold text-primary">

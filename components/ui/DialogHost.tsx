@@ -1,16 +1,9 @@
 import { useCallback, useEffect, type ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/src/hooks/useAndroidBackButton';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useVisibleDialog } from '@/src/hooks/useDialog';
 import type { Dialog } from '@/src/store/dialogStore';
 import { mergeClasses } from '@/src/utils/mergeClasses';
@@ -35,10 +28,8 @@ function DialogCard({ dialog, closeDialog }: DialogCardProps) {
   }, [dialog, closeDialog]);
   useAndroidBackButton(dismissDialog);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(dialog.title);
-  }, [dialog.title]);
+  useEffect(() => Keyboard.dismiss(), []);
+  useAnnouncement(dialog.title);
 
   return (
     <View

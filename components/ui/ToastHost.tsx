@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useThemeColors } from '@/src/hooks/useTheme';
 import { useVisibleToast } from '@/src/hooks/useToast';
 
@@ -20,10 +20,7 @@ export function ToastHost() {
   const toast = useVisibleToast();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.message);
-  }, [toast]);
+  useAnnouncement(toast?.message ?? null);
 
   if (!toast) return null;
   const Icon = ICONS[toast.tone];

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { INTERVAL_FILLS } from '@/src/theme/tokens';
+import { GET_READY_SEC } from '@/test/support/buildWorkout';
 import { press } from '@/test/support/renderApp';
 import {
   advanceSeconds,
-  GET_READY_SEC,
   getReading,
   renderRideAt,
   startRideHeadless,
@@ -179,12 +179,23 @@ describe('Skip', () => {
     expect(getReading(/^Rest, Round 1 of 3/)).toBeOnTheScreen();
   });
 
+  it('names the rest that follows skipped work in a fixed round', async () => {
+    await renderRideAt(2, {
+      structure: { workSec: 60, restSec: 0, workCalorieGoal: 12, isRoundDurationFixed: true },
+    });
+
+    await press('Skip');
+
+    expect(getReading(/Skipping….*Next: Rest/)).toBeOnTheScreen();
+  });
+
   it('can be cancelled during the count', async () => {
     await renderRideAt(2, { structure: {} });
     await press('Skip');
+    await advanceSeconds(1);
 
     await press('Cancel');
-    await advanceSeconds(4);
+    await advanceSeconds(3);
 
     expect(getReading(/^Work, Round 1 of 3, 14 seconds left/)).toBeOnTheScreen();
   });

@@ -1,7 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo, Platform } from 'react-native';
 
+import { GET_READY_SEC } from '@/test/support/buildWorkout';
+import { pressTwice } from '@/test/support/pressTwice';
 import {
   advanceTime,
   LANDSCAPE,
@@ -10,27 +12,12 @@ import {
   renderApp,
   rotateTo,
 } from '@/test/support/renderApp';
-import {
-  advanceSeconds,
-  GET_READY_SEC,
-  getReading,
-  renderRideAt,
-  startWorkout,
-} from '@/test/support/renderRide';
+import { advanceSeconds, getReading, renderRideAt, startWorkout } from '@/test/support/renderRide';
 
 const SUMMARY_PATH = /^\/summary\/.+/;
 const WRITE_FAILURE = 'Can’t save to this phone';
 
 const selectSessions = ({ platform }) => platform.database.selectRows('SELECT state FROM sessions');
-
-async function doubleTap(name) {
-  const button = screen.getByRole('button', { name });
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await advanceTime();
-}
 
 async function runRouterAction(action) {
   act(action);
@@ -102,15 +89,33 @@ describe('a double tap', () => {
   it('on Start opens one live screen', async () => {
     await renderApp({ prepare: ({ app, bike }) => app.devices.connect(bike.device) });
 
-    await doubleTap('Start');
+    await pressTwice('Start');
 
     expect(screen.getAllByText('Pause', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  it('on Pause leaves the ride paused', async () => {
+    await renderRideAt(5);
+
+    await press('Pause');
+    await press('Resume');
+
+    expect(getReading(/^Paused/)).toBeOnTheScreen();
+  });
+
+  it('on Skip while paused skips one interval', async () => {
+    await renderRideAt(2, { structure: {} });
+    await press('Pause');
+
+    await pressTwice('Skip');
+
+    expect(getReading(/^Paused, Rest 1/)).toBeOnTheScreen();
   });
 
   it('on End opens one dialog', async () => {
     await renderRideAt(60);
 
-    await doubleTap('End');
+    await pressTwice('End');
     await press('Keep riding');
 
     expect(screen.queryByText('End this ride?')).toBeNull();
@@ -120,7 +125,7 @@ describe('a double tap', () => {
     const testApp = await renderRideAt(60);
     await press('End');
 
-    await doubleTap('End and save');
+    await pressTwice('End and save');
 
     expect(await selectSessions(testApp)).toEqual([{ state: 'finished' }]);
   });

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { pressTwice } from '@/test/support/pressTwice';
 import { advanceTime, LANDSCAPE, press, renderApp, rotateTo } from '@/test/support/renderApp';
@@ -116,6 +117,17 @@ it('returns to the list with advice when a connection times out', async () => {
 
   expect(getButton(BIKE_NAME)).toBeEnabled();
   expect(getButton(BIKE_NAME)).toHaveTextContent(/Timed out. Hold CONNECT/);
+});
+
+it('announces a failed connection', async () => {
+  await openScan(({ bike }) => (bike.peripheral.connectDelayMs = 60_000));
+
+  await press(BIKE_NAME);
+  await advanceTime(10_000);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Timed out/),
+  );
 });
 
 it('keeps its scan across a rotation', async () => {

@@ -1,7 +1,7 @@
 import { advanceSeconds, connectDevices, expect, openApp, pressButton, test } from '../browser/fixtures';
 import { getField } from '../browser/getField';
+import { GET_READY_SEC } from '../support/buildWorkout';
 
-const GET_READY_SEC = 5;
 const SMALL_PHONE = { width: 360, height: 640 };
 const KEYBOARD_HEIGHT = 290;
 

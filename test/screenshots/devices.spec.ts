@@ -39,6 +39,7 @@ test('Train with a remembered bike', async ({ page }) => {
   await captureWhenVisible(page, 'Reconnecting…', 'train-lost-with-watch');
 
   await pressButton(page, 'Cancel');
+  await advanceSeconds(page, 1);
   await pressButton(page, 'Reconnect');
   await captureWhenVisible(page, 'No answer.', 'train-reconnect-failed');
 

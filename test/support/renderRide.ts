@@ -3,11 +3,9 @@ import { screen } from '@testing-library/react-native';
 import type { Settings } from '@/src/domain/settings';
 import type { WorkoutStructure } from '@/src/domain/workout';
 
-import { buildStructure } from './buildRecording';
+import { buildWorkout, GET_READY_SEC } from './buildWorkout';
 import type { TestApp } from './launchTestApp';
 import { advanceTime, press, renderApp } from './renderApp';
-
-export const GET_READY_SEC = 5;
 
 interface RideOptions {
   /** Saves a custom workout: three rounds of 20 s and 10 s, with these changes. */
@@ -29,12 +27,7 @@ async function prepareRider({ app, bike, strap, clock }: TestApp, options: RideO
   await app.settings.update({ healthSync: false, ...settings });
   await app.devices.connect(bike.device);
   if (hasStrap) await app.devices.connect(strap.device);
-  if (structure)
-    await app.workouts.saveWorkout({
-      ...buildStructure(structure),
-      name: 'Friday Finisher',
-      audioCues: true,
-    });
+  if (structure) await app.workouts.saveWorkout(buildWorkout(structure));
   await clock.advance(1500);
 }
 
