@@ -51,6 +51,7 @@ const config: ExpoConfig = {
     permissions: ANDROID_PERMISSIONS.map(qualifyPermission),
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map(qualifyPermission),
   },
+  experiments: { reactCompiler: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     [

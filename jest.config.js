@@ -20,14 +20,18 @@ const sharedOptions = {
 
 /** Screens and native adapters run under React Native's preset for `platform`. */
 function createNativeProject(platform) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  // The caller of jest-expo's preset, with React Compiler on as it is in the app.
+  const transformer = [
+    'babel-jest',
+    { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+  ];
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     globalSetup: '<rootDir>/test/support/compileNativeStyles.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeTests.ts'],
   };

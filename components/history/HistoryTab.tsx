@@ -8,7 +8,7 @@ import { PageHeader } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { filterRides, type ListedRide } from '@/src/domain/history';
-import { useRideHistory } from '@/src/hooks/useHistory';
+import { useRecordSessionIds, useRideHistory } from '@/src/hooks/useHistory';
 import { useTodayMs } from '@/src/hooks/useToday';
 
 import { NoMatchingRides, NoRides } from './EmptyHistory';
@@ -23,8 +23,9 @@ const NO_RIDES: readonly ListedRide[] = [];
 
 export function HistoryTab() {
   const query = useRideHistory();
+  const recordIds = useRecordSessionIds();
   const todayMs = useTodayMs();
-  const rides = query.status === 'ready' ? query.data.rides : NO_RIDES;
+  const rides = query.status === 'ready' ? query.data : NO_RIDES;
   const state = useHistoryState(rides);
   const { view, filter, selectedRides } = state;
   const matchingRides = useMemo(() => filterRides(rides, filter), [rides, filter]);
@@ -33,7 +34,7 @@ export function HistoryTab() {
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [view]);
 
-  function renderView({ recordIds }: { recordIds: ReadonlySet<string> }) {
+  function renderView() {
     if (view === 'records') return <RecordsView rides={rides} todayMs={todayMs} />;
     if (filter && rides.length > 0 && matchingRides.length === 0) {
       return <NoMatchingRides filter={filter} onClear={() => state.setWorkoutKey(null)} />;

@@ -1,5 +1,4 @@
 import Info from 'lucide-react-native/icons/info';
-import { memo, useDeferredValue } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { analyzeSession } from '@/src/domain/analysis';
@@ -20,6 +19,7 @@ import { SampleGraphs } from './SampleGraphs';
 import { ScoreCard } from './ScoreCard';
 import { StatisticsCard } from './StatisticsCard';
 import { TimeInRangeCard } from './TimeInRangeCard';
+import { useIsPastFirstPaint } from './useIsPastFirstPaint';
 import { ZonesCard } from './ZonesCard';
 
 function Zone2Card({ detail: { session } }: { detail: SessionDetail }) {
@@ -69,11 +69,11 @@ function ClosingCards({ detail }: { detail: SessionDetail }) {
 }
 
 /** The cards of Summary and Session Detail. */
-export const RideReport = memo(function RideReport({ report }: { report: SessionReport }) {
+export function RideReport({ report }: { report: SessionReport }) {
   const { detail, newRecords, bestOtherAttempt } = report;
   const { session, samples, intervals } = detail;
   // The closing cards start below the viewport, so the first paint does not wait for them.
-  const isPastFirstPaint = useDeferredValue(true, false);
+  const isPastFirstPaint = useIsPastFirstPaint();
   return (
     <>
       {session.structure && (
@@ -93,4 +93,4 @@ export const RideReport = memo(function RideReport({ report }: { report: Session
       {isPastFirstPaint && <ClosingCards detail={detail} />}
     </>
   );
-});
+}

@@ -4,6 +4,7 @@ import type { TrendRide } from '@/src/domain/trends';
 
 import type { SqlConnection } from './database';
 import type { QueryQueue } from './queryQueue';
+import { selectManyRows, type ColumnExpressions } from './selectManyRows';
 import { selectRow } from './selectRow';
 
 /** Reads the summary columns of finished rides. No query reads the samples table. */
@@ -16,12 +17,9 @@ export interface HistoryRepository {
   getTotals(range: TimeRange): Promise<RideTotals>;
 }
 
-/** The SQL expression of each field of `Ride`. */
-type Columns<Ride> = Record<keyof Ride & string, string>;
-
 const SHARED_COLUMNS = { id: 'id', workoutKey: 'coalesce(template_id, mode)', startedAt: 'started_at' };
 
-const LISTED_RIDE_COLUMNS: Columns<ListedRide> = {
+const LISTED_RIDE_COLUMNS: ColumnExpressions<ListedRide> = {
   ...SHARED_COLUMNS,
   mode: 'mode',
   workoutName: 'workout_name',
@@ -30,7 +28,7 @@ const LISTED_RIDE_COLUMNS: Columns<ListedRide> = {
   avgWatts: 'avg_watts',
 };
 
-const TREND_RIDE_COLUMNS: Columns<TrendRide> = {
+const TREND_RIDE_COLUMNS: ColumnExpressions<TrendRide> = {
   ...SHARED_COLUMNS,
   avgWatts: 'avg_watts',
   avgWorkWatts: 'avg_work_watts',
@@ -39,25 +37,12 @@ const TREND_RIDE_COLUMNS: Columns<TrendRide> = {
   wattsPerBpm: 'watts_per_bpm',
 };
 
-/**
- * Every finished ride, oldest first. The result leaves SQLite as one JSON text, because the driver's cost per
- * value exceeds that of the query itself at thousands of rows.
- */
+/** Every finished ride, oldest first. */
 async function selectRides<Ride extends { startedAt: number }>(
   connection: SqlConnection,
-  columns: Columns<Ride>,
+  columns: ColumnExpressions<Ride>,
 ) {
-  const { json } = await selectRow<{ json: string }>(
-    connection,
-    `SELECT json_group_array(json_array(${Object.values(columns).join(', ')})) AS json
-     FROM sessions WHERE state = 'finished'`,
-  );
-  const fields = Object.keys(columns);
-  const rides = (JSON.parse(json) as unknown[][]).map((values) => {
-    const ride: Record<string, unknown> = {};
-    fields.forEach((field, index) => (ride[field] = values[index]));
-    return ride as Ride;
-  });
+  const rides = await selectManyRows<Ride>(connection, columns, "sessions WHERE state = 'finished'");
   return rides.sort((first, second) => first.startedAt - second.startedAt);
 }
 

@@ -2,6 +2,7 @@ import type { Sample } from '@/src/domain/session';
 
 import type { SqlConnection } from './database';
 import { insertRows } from './insertRows';
+import { selectManyRows } from './selectManyRows';
 
 /** Replaces a stored sample with the same `tSec`, so that a retried write succeeds. */
 export function insertSamples(
@@ -24,10 +25,12 @@ export function insertSamples(
   );
 }
 
-export function selectSamples(connection: SqlConnection, sessionKey: number): Promise<Sample[]> {
-  return connection.selectRows<Sample>(
-    `SELECT t_sec AS tSec, watts, rpm, calories, distance_m AS distanceM, hr
-     FROM samples WHERE session_key = ? ORDER BY t_sec`,
+export async function selectSamples(connection: SqlConnection, sessionKey: number): Promise<Sample[]> {
+  const samples = await selectManyRows<Sample>(
+    connection,
+    { tSec: 't_sec', watts: 'watts', rpm: 'rpm', calories: 'calories', distanceM: 'distance_m', hr: 'hr' },
+    'samples WHERE session_key = ?',
     [sessionKey],
   );
+  return samples.sort((first, second) => first.tSec - second.tSec);
 }

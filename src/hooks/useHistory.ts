@@ -5,6 +5,7 @@ import { useDataQuery } from './useDataQuery';
 import { useTodayMs } from './useToday';
 
 const TOPICS = ['sessions'] as const;
+const NO_IDS: ReadonlySet<string> = new Set();
 
 export function useWeekTotals() {
   const { history } = useApp();
@@ -13,14 +14,15 @@ export function useWeekTotals() {
   return useDataQuery(loadTotals, TOPICS);
 }
 
-/** Every ride, newest first, and the ids of those that hold a record. */
+/** Every ride, newest first. */
 export function useRideHistory() {
-  const { history, records } = useApp();
-  const loadHistory = useCallback(
-    async () => ({ rides: await history.listRides(), recordIds: await records.getRecordSessionIds() }),
-    [history, records],
-  );
-  return useDataQuery(loadHistory, TOPICS);
+  return useDataQuery(useApp().history.listRides, TOPICS);
+}
+
+/** The rides that hold a record. Empty until they are known, so that the list does not wait for them. */
+export function useRecordSessionIds(): ReadonlySet<string> {
+  const query = useDataQuery(useApp().records.getRecordSessionIds, TOPICS);
+  return query.status === 'ready' ? query.data : NO_IDS;
 }
 
 export function useTrendRides() {
