@@ -53,7 +53,7 @@ export function createApp(platform: PlatformServices) {
     appState,
   });
   const sessions = createSessionService({ sessionRepository, dataChanges });
-  const records = createRecordsService({ recordsRepository, sessionRepository });
+  const records = createRecordsService(recordsRepository);
   const history = createHistoryService({ historyRepository: createHistoryRepository(queue) });
   const workouts = createWorkoutService({
     workoutRepository: createWorkoutRepository(queue),

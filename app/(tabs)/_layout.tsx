@@ -5,6 +5,10 @@ import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
 
 import { TabBar } from '@/components/ui/TabBar';
+import { useIsElapsed } from '@/src/hooks/useIsElapsed';
+
+/** History has the most to load, so it mounts behind Train once the launch has settled. */
+const HISTORY_PRELOAD_DELAY_MS = 1000;
 
 const TABS = [
   { name: 'index', title: 'Train', Icon: Fan },
@@ -14,13 +18,18 @@ const TABS = [
 ];
 
 export default function TabLayout() {
+  const isHistoryPreloaded = useIsElapsed(HISTORY_PRELOAD_DELAY_MS);
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ name, title, Icon }) => (
         <Tabs.Screen
           key={name}
           name={name}
-          options={{ title, tabBarIcon: ({ color, size }) => <Icon color={color} size={size} /> }}
+          options={{
+            title,
+            lazy: !(name === 'history' && isHistoryPreloaded),
+            tabBarIcon: ({ color, size }) => <Icon color={color} size={size} />,
+          }}
         />
       ))}
     </Tabs>

@@ -1,4 +1,5 @@
-import { G, Line, Text } from 'react-native-svg';
+import { Fragment } from 'react';
+import { Line, Text } from 'react-native-svg';
 
 import { useThemeColors } from '@/src/hooks/useTheme';
 import { FONT_FAMILIES } from '@/src/theme/tokens';
@@ -24,10 +25,10 @@ export function ChartAxes({ layout, xAxis, yAxis }: ChartAxesProps) {
   const xLabelWidth = Math.max(0, ...xAxis.ticks.map(({ label }) => label.length)) * AXIS_CHARACTER_WIDTH;
 
   return (
-    <G>
+    <>
       <ChartBands layout={layout} xBands={xAxis.bands} yBands={yAxis.bands} />
       {selectSpacedTicks(yAxis.ticks, scaleY, AXIS_FONT_SIZE).map(({ value, label }) => (
-        <G key={value}>
+        <Fragment key={value}>
           <Line
             x1={left}
             x2={right}
@@ -43,7 +44,7 @@ export function ChartAxes({ layout, xAxis, yAxis }: ChartAxesProps) {
           >
             {label}
           </Text>
-        </G>
+        </Fragment>
       ))}
       {selectSpacedTicks(xAxis.ticks, scaleX, xLabelWidth * 1.2).map(({ value, label }) => (
         <Text
@@ -56,6 +57,6 @@ export function ChartAxes({ layout, xAxis, yAxis }: ChartAxesProps) {
           {label}
         </Text>
       ))}
-    </G>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import type { ChartLayout } from './chartLayout';
 import type { ChartBand } from './chartTypes';
@@ -37,7 +37,7 @@ export function ChartBands({ layout, xBands = [], yBands = [] }: ChartBandsProps
   const buildRow = ({ from, to }: ChartBand) =>
     `M${left},${scaleY(from)}V${scaleY(to)}H${right}V${scaleY(from)}Z`;
   return (
-    <G>
+    <>
       <BandPaths bands={yBands} buildPath={buildRow} opacity={Y_BAND_OPACITY} />
       <BandPaths bands={xBands} buildPath={(band) => buildColumn(band, top)} opacity={X_BAND_OPACITY} />
       <BandPaths
@@ -45,6 +45,6 @@ export function ChartBands({ layout, xBands = [], yBands = [] }: ChartBandsProps
         buildPath={(band) => buildColumn(band, bottom + X_STRIP_HEIGHT)}
         opacity={1}
       />
-    </G>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { area, line } from 'd3-shape';
 import { useId } from 'react';
-import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
+import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { useThemeColors } from '@/src/hooks/useTheme';
 
@@ -28,7 +28,7 @@ export function SeriesPath({ series, layout }: { series: ChartSeries; layout: Ch
   const buildAreaPath = area(getX, layout.bottom, getY).defined(hasValue).digits(PATH_FRACTION_DIGITS);
 
   return (
-    <G>
+    <>
       {hasArea && (
         <>
           <Defs>
@@ -59,6 +59,6 @@ export function SeriesPath({ series, layout }: { series: ChartSeries; layout: Ch
           strokeWidth={2}
         />
       ))}
-    </G>
+    </>
   );
 }

@@ -2,6 +2,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 
 import { EmptyChartCard } from '@/components/history/EmptyChartCard';
 import { StartButton } from '@/components/history/EmptyHistory';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import type { ListedRide } from '@/src/domain/history';
@@ -40,8 +41,10 @@ export function RecordsView({ rides, todayMs }: { rides: readonly ListedRide[]; 
             />
           )}
           <CalorieRecords records={records.calories} todayMs={todayMs} />
-          <TrainingCalendar rides={rides} todayMs={todayMs} />
-          <WorkoutRecords records={records.workouts} todayMs={todayMs} />
+          <AfterFirstPaint>
+            <TrainingCalendar rides={rides} todayMs={todayMs} />
+            <WorkoutRecords records={records.workouts} todayMs={todayMs} />
+          </AfterFirstPaint>
         </>
       )}
     </QueryView>

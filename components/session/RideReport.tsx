@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Notice } from '@/components/ui/Notice';
 import { analyzeSession } from '@/src/domain/analysis';
 import { getWorkIntervals } from '@/src/domain/score';
@@ -19,7 +20,6 @@ import { SampleGraphs } from './SampleGraphs';
 import { ScoreCard } from './ScoreCard';
 import { StatisticsCard } from './StatisticsCard';
 import { TimeInRangeCard } from './TimeInRangeCard';
-import { useIsPastFirstPaint } from './useIsPastFirstPaint';
 import { ZonesCard } from './ZonesCard';
 
 function Zone2Card({ detail: { session } }: { detail: SessionDetail }) {
@@ -72,8 +72,6 @@ function ClosingCards({ detail }: { detail: SessionDetail }) {
 export function RideReport({ report }: { report: SessionReport }) {
   const { detail, newRecords, bestOtherAttempt } = report;
   const { session, samples, intervals } = detail;
-  // The closing cards start below the viewport, so the first paint does not wait for them.
-  const isPastFirstPaint = useIsPastFirstPaint();
   return (
     <>
       {session.structure && (
@@ -90,7 +88,9 @@ export function RideReport({ report }: { report: SessionReport }) {
         intervals={intervals}
         targetWatts={session.structure?.targetWatts}
       />
-      {isPastFirstPaint && <ClosingCards detail={detail} />}
+      <AfterFirstPaint>
+        <ClosingCards detail={detail} />
+      </AfterFirstPaint>
     </>
   );
 }

@@ -1,4 +1,5 @@
-import Svg, { G, Rect, Text } from 'react-native-svg';
+import { Fragment } from 'react';
+import Svg, { Rect, Text } from 'react-native-svg';
 
 import { ChartAxes } from '@/components/charts/ChartAxes';
 import { ChartCursor } from '@/components/charts/ChartCursor';
@@ -116,7 +117,7 @@ export function RoundBars({ series, highlightedRound, targetWatts = null }: Roun
         <Svg width={size.width} height={size.height}>
           <ChartAxes layout={layout} xAxis={xAxis} yAxis={yAxis} />
           {bars.map(({ round, seriesIndex, color, watts }) => (
-            <G key={`${seriesIndex}-${round}`}>
+            <Fragment key={`${seriesIndex}-${round}`}>
               <Rect
                 x={scaleX(round) + (seriesIndex - series.length / 2) * barWidth}
                 y={scaleY(watts ?? 0)}
@@ -138,7 +139,7 @@ export function RoundBars({ series, highlightedRound, targetWatts = null }: Roun
                   {formatNumber(watts)}
                 </Text>
               )}
-            </G>
+            </Fragment>
           ))}
           {targetWatts !== null && <ReferenceLine layout={layout} y={targetWatts} />}
         </Svg>

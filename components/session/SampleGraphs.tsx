@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { buildElapsedAxis } from '@/components/charts/chartGeometry';
 import { buildIntervalBands } from '@/components/charts/sampleAxes';
 import { SampleChart } from '@/components/charts/SampleChart';
+import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { IconSquare } from '@/components/ui/IconSquare';
 import { Text } from '@/components/ui/Text';
@@ -80,10 +81,12 @@ export function SampleGraphs({ session, samples, intervals = [], targetWatts = n
         <MissingGraph icon={ZapOff} title="No power data" message="The bike sent nothing during this time." />
       )}
       {samples.some(({ hr }) => hr !== null) ? (
-        <Card className="gap-2">
-          <CardHeader title="Heart rate, bpm" />
-          <SampleChart {...chartProps} metric="hr" xAxis={xAxis} />
-        </Card>
+        <AfterFirstPaint>
+          <Card className="gap-2">
+            <CardHeader title="Heart rate, bpm" />
+            <SampleChart {...chartProps} metric="hr" xAxis={xAxis} />
+          </Card>
+        </AfterFirstPaint>
       ) : (
         <MissingGraph
           icon={HeartOff}

@@ -21,7 +21,7 @@ export function isIdleState(state: LinkState): state is IdleState {
 
 /** The connection state machine under both `BikeLink` and `HrLink`. It holds at most one connection. */
 export class LinkController<Reading> implements SensorLink<Reading> {
-  private readonly status = createStore<LinkStatus>(() => ({ state: 'off', device: null, lostAtMs: null }));
+  private readonly status = createStore<LinkStatus>(() => ({ state: 'off', device: null }));
   private readonly readings = createEmitter<Reading>();
   private idleState: IdleState = 'off';
   private connection?: SensorConnection<Reading>;
@@ -37,7 +37,7 @@ export class LinkController<Reading> implements SensorLink<Reading> {
   connect(device: Device): Promise<ConnectOutcome> {
     this.release();
     const outcome = new Promise<ConnectOutcome>((resolve) => (this.settleConnect = resolve));
-    this.status.setState({ state: 'connecting', device, lostAtMs: null });
+    this.status.setState({ state: 'connecting', device });
     this.startAttempt(device);
     return outcome;
   }
@@ -50,15 +50,14 @@ export class LinkController<Reading> implements SensorLink<Reading> {
 
   /** Treats `device` as lost from now, and retries it until a packet arrives. */
   reconnect(device: Device): void {
-    const lostAtMs = this.status.getState().lostAtMs ?? this.dependencies.clock.getMonotonicMs();
     this.release();
-    this.status.setState({ state: 'lost', device, lostAtMs });
+    this.status.setState({ state: 'lost', device });
     this.startAttempt(device);
   }
 
   disconnect(): void {
     this.release();
-    this.status.setState({ state: this.idleState, device: null, lostAtMs: null });
+    this.status.setState({ state: this.idleState, device: null });
   }
 
   /** Sets the state that the link reports while it has no device. */
@@ -85,7 +84,7 @@ export class LinkController<Reading> implements SensorLink<Reading> {
 
   private markConnected(device: Device): void {
     this.settleConnect?.('connected');
-    this.status.setState({ state: 'connected', device, lostAtMs: null });
+    this.status.setState({ state: 'connected', device });
   }
 
   private handleFailure(device: Device, failure: ConnectionFailure, attemptStartedAtMs: number): void {

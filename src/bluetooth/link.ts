@@ -12,8 +12,6 @@ export type LinkState = 'off' | 'unauthorized' | 'scanning' | 'connecting' | 'co
 export interface LinkStatus {
   state: LinkState;
   device: Device | null;
-  /** Monotonic time at which the current loss began. Null unless `state` is `lost`. */
-  lostAtMs: number | null;
 }
 
 /** A device's link as its consumers see it. */

@@ -13,7 +13,6 @@ export interface RecordsRepository {
   listBestRecords(kind: Best['kind'], beforeMs?: number): Promise<BestRecord[]>;
   listPowerRecordsSince(sinceMs: number): Promise<BestRecord[]>;
   listWorkoutRecords(): Promise<WorkoutRecord[]>;
-  listSessionBests(sessionId: string): Promise<Best[]>;
   getBestAttempt(comparisonKey: string, filter?: AttemptFilter): Promise<RankedSession | null>;
   getLatestAttempt(comparisonKey: string): Promise<RankedSession | null>;
   /** The ids of the rides that hold a record and took it from an earlier ride. */
@@ -111,12 +110,6 @@ export function createRecordsRepository(queue: QueryQueue): RecordsRepository {
         score: { kind, value, tiebreak },
       }));
     },
-
-    listSessionBests: (sessionId) =>
-      selectRows<Best>(
-        'SELECT kind, size, value FROM bests JOIN sessions ON key = session_key WHERE id = ? ORDER BY kind, size',
-        [sessionId],
-      ),
 
     getBestAttempt: (comparisonKey, { beforeMs = MAX_TIME_MS, excludedId } = {}) =>
       selectAttempt(

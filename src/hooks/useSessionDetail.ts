@@ -32,7 +32,7 @@ export function useSessionReport(sessionId: string): DataQuery<SessionReport | n
     if (!detail) return null;
     return {
       detail,
-      newRecords: await records.getNewRecords(sessionId),
+      newRecords: await records.getNewRecords(detail),
       bestOtherAttempt: await records.getBestOtherAttempt(detail.session),
     };
   }, [sessions, records, sessionId]);

@@ -1,5 +1,4 @@
 import type { RecordsRepository } from '@/src/db/recordsRepository';
-import type { SessionRepository } from '@/src/db/sessionRepository';
 import { BEST_KINDS, isBetterBest } from '@/src/domain/bests';
 import {
   RECENT_RECORD_DAY_COUNT,
@@ -9,7 +8,7 @@ import {
   type Records,
 } from '@/src/domain/records';
 import { compareScores, getComparisonKey } from '@/src/domain/score';
-import type { Session } from '@/src/domain/session';
+import type { Session, SessionDetail } from '@/src/domain/session';
 import type { WorkoutStructure } from '@/src/domain/workout';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -20,25 +19,16 @@ interface RecordsService {
   getAttempts(structure: WorkoutStructure): Promise<Attempts | null>;
   /** The best comparable attempt other than `session`, earlier or later. */
   getBestOtherAttempt(session: Session): Promise<RankedSession | null>;
-  getNewRecords(sessionId: string): Promise<NewRecords>;
+  getNewRecords(detail: SessionDetail): Promise<NewRecords>;
   getRecords(nowMs: number): Promise<Records>;
   /** The rides that hold a record and took it from an earlier ride. */
   getRecordSessionIds(): Promise<ReadonlySet<string>>;
 }
 
-interface RecordsDependencies {
-  recordsRepository: RecordsRepository;
-  sessionRepository: SessionRepository;
-}
-
-export function createRecordsService({
-  recordsRepository,
-  sessionRepository,
-}: RecordsDependencies): RecordsService {
-  async function findNewBests({ id, startedAt }: Session): Promise<NewRecords['bests']> {
-    const bests = await recordsRepository.listSessionBests(id);
+export function createRecordsService(recordsRepository: RecordsRepository): RecordsService {
+  async function findNewBests({ session, bests }: SessionDetail): Promise<NewRecords['bests']> {
     const previousRecords = await Promise.all(
-      BEST_KINDS.map((kind) => recordsRepository.listBestRecords(kind, startedAt)),
+      BEST_KINDS.map((kind) => recordsRepository.listBestRecords(kind, session.startedAt)),
     );
     return previousRecords.flat().flatMap((previous) => {
       const best = bests.find(({ kind, size }) => kind === previous.kind && size === previous.size);
@@ -70,10 +60,8 @@ export function createRecordsService({
       return structure && recordsRepository.getBestAttempt(getComparisonKey(structure), { excludedId: id });
     },
 
-    async getNewRecords(sessionId) {
-      const session = await sessionRepository.getSession(sessionId);
-      if (!session) return { bests: [], score: null };
-      return { bests: await findNewBests(session), score: await findNewScore(session) };
+    async getNewRecords(detail) {
+      return { bests: await findNewBests(detail), score: await findNewScore(detail.session) };
     },
 
     async getRecords(nowMs) {

@@ -39,11 +39,8 @@ async function createRecordsFixture(rides: RideOptions[]) {
     buildSessionDetail({ id: `day-${day}`, startedAt: getStartMs(day), ...ride }),
   );
   for (const detail of details) await sessionRepository.saveFinishedSession(detail, { storedSampleCount: 0 });
-  const records = createRecordsService({
-    sessionRepository,
-    recordsRepository: createRecordsRepository(queue),
-  });
-  return { database, records, sessionRepository, sessions: details.map((detail) => detail.session) };
+  const records = createRecordsService(createRecordsRepository(queue));
+  return { database, records, sessionRepository, details, sessions: details.map((detail) => detail.session) };
 }
 
 describe('getRecords', () => {
@@ -142,54 +139,54 @@ describe('getNewRecords', () => {
   const NO_RECORDS = { bests: [], score: null };
 
   it('finds none in a first attempt', async () => {
-    const { records } = await createRecordsFixture([buildAttempt(1)]);
+    const { records, details } = await createRecordsFixture([buildAttempt(1)]);
 
-    expect(await records.getNewRecords('day-0')).toEqual(NO_RECORDS);
+    expect(await records.getNewRecords(details[0])).toEqual(NO_RECORDS);
   });
 
   it('finds none in a ride that equals the record', async () => {
-    const { records } = await createRecordsFixture([buildAttempt(1), buildAttempt(1)]);
+    const { records, details } = await createRecordsFixture([buildAttempt(1), buildAttempt(1)]);
 
-    expect(await records.getNewRecords('day-1')).toEqual(NO_RECORDS);
+    expect(await records.getNewRecords(details[1])).toEqual(NO_RECORDS);
   });
 
   it('leaves out a window that no earlier ride reached', async () => {
-    const { records } = await createRecordsFixture([
+    const { records, details } = await createRecordsFixture([
       buildSprint(500),
       { segments: [{ durationSec: 60, watts: 600 }] },
     ]);
 
-    expect((await records.getNewRecords('day-1')).bests).toMatchObject([
+    expect((await records.getNewRecords(details[1])).bests).toMatchObject([
       { best: { kind: 'power', size: 5, value: 600 }, previous: { value: 500, sessionId: 'day-0' } },
     ]);
   });
 
   it('finds a better score', async () => {
-    const { records } = await createRecordsFixture([buildAttempt(0.5), buildAttempt(1)]);
+    const { records, details } = await createRecordsFixture([buildAttempt(0.5), buildAttempt(1)]);
 
-    expect((await records.getNewRecords('day-1')).score).toMatchObject({
+    expect((await records.getNewRecords(details[1])).score).toMatchObject({
       score: { value: 60 },
       previous: { sessionId: 'day-0', score: { value: 30 } },
     });
   });
 
   it('finds no score in a paused attempt', async () => {
-    const { records } = await createRecordsFixture([
+    const { records, details } = await createRecordsFixture([
       buildAttempt(0.5),
       { ...buildAttempt(1), pauses: [{ atSec: 25, durationMs: 60_000 }] },
     ]);
 
-    expect((await records.getNewRecords('day-1')).score).toBeNull();
+    expect((await records.getNewRecords(details[1])).score).toBeNull();
   });
 
   it('compares by start time, whatever the order of saving', async () => {
-    const { records } = await createRecordsFixture([
+    const { records, details } = await createRecordsFixture([
       buildSprint(600),
       buildSprint(900),
       { ...buildSprint(500), startedAt: getStartMs(-1) },
     ]);
 
-    expect((await records.getNewRecords('day-0')).bests).toMatchObject([
+    expect((await records.getNewRecords(details[0])).bests).toMatchObject([
       { previous: { sessionId: 'day-2' } },
     ]);
   });

@@ -1,10 +1,10 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
 /** The first frame measures the charts, and the second one draws them. */
 const CHART_FRAME_COUNT = 2;
 
-/** False until the top of the screen has been painted with its charts. */
-export function useIsPastFirstPaint(): boolean {
+/** Holds back `children`, which are low on the screen, until the top of the screen has been painted. */
+export function AfterFirstPaint({ children }: { children: ReactNode }) {
   const [isPastFirstPaint, setIsPastFirstPaint] = useState(false);
 
   useEffect(() => {
@@ -17,5 +17,5 @@ export function useIsPastFirstPaint(): boolean {
     return () => cancelAnimationFrame(frameId);
   }, []);
 
-  return isPastFirstPaint;
+  return isPastFirstPaint ? children : null;
 }
