@@ -1,18 +1,16 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 import { THEME_COLORS, type ThemeColors } from '@/src/theme/tokens';
 
-function subscribeToAppearance(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
 const getThemeName = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
 
-/** Not `useColorScheme`: its browser build subscribes again on each render, and can miss a change. */
+/** Not `useColorScheme`: it reads the scheme on each render, which in a browser can suppress the change event. */
+const useThemeStore = create<'dark' | 'light'>(getThemeName);
+Appearance.addChangeListener(() => useThemeStore.setState(getThemeName()));
+
 export function useThemeName(): 'dark' | 'light' {
-  return useSyncExternalStore(subscribeToAppearance, getThemeName);
+  return useThemeStore();
 }
 
 /** For icons, SVG and other props that take a colour in place of a class. */
