@@ -13,6 +13,13 @@ interface FilterChipsProps {
   onChange: (workoutKey: string | null) => void;
 }
 
+/** Names are not unique, so a repeat is numbered: `Finisher`, `Finisher (2)`. */
+function getChipLabel(filter: WorkoutFilter, precedingFilters: readonly WorkoutFilter[]): string {
+  const title = getRideTitle(filter);
+  const repeatCount = precedingFilters.filter((other) => getRideTitle(other) === title).length;
+  return repeatCount === 0 ? title : `${title} (${repeatCount + 1})`;
+}
+
 export function FilterChips({ filters, selectedFilter, onChange }: FilterChipsProps) {
   const scrollRef = useRef<ScrollView>(null);
 
@@ -35,10 +42,10 @@ export function FilterChips({ filters, selectedFilter, onChange }: FilterChipsPr
     >
       <View role="radiogroup" aria-label="Filter by workout" className="flex-row gap-2 px-4">
         <Chip label="All" isSelected={selectedFilter === null} onPress={() => onChange(null)} />
-        {filters.map((filter) => (
+        {filters.map((filter, index) => (
           <View key={filter.workoutKey} onLayout={(event) => filter === selectedFilter && revealChip(event)}>
             <Chip
-              label={getRideTitle(filter)}
+              label={getChipLabel(filter, filters.slice(0, index))}
               isSelected={filter === selectedFilter}
               onPress={() => onChange(filter.workoutKey)}
             />

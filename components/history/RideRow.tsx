@@ -75,19 +75,17 @@ export function RideRow(props: RideRowProps) {
         <SelectionMark isSelected={isSelected} />
       )}
       <View className="flex-1">
+        <Text variant="heading">{getRideTitle(ride)}</Text>
         <View className="flex-row items-center gap-1.5">
-          <Text variant="heading" className="shrink">
-            {getRideTitle(ride)}
+          <Text variant="caption" className="shrink">
+            {formatDayInMonth(ride.startedAt, todayMs)} · {formatRoundedDuration(ride.activeSec)}
           </Text>
           {hasRecord && (
             <View>
-              <Trophy size={16} color={colors.warning} strokeWidth={2.2} />
+              <Trophy size={14} color={colors.warning} strokeWidth={2.4} />
             </View>
           )}
         </View>
-        <Text variant="caption">
-          {formatDayInMonth(ride.startedAt, todayMs)} · {formatRoundedDuration(ride.activeSec)}
-        </Text>
       </View>
       <View className="items-end">
         <NumberText value={formatNumber(ride.calories)} unit="cal" size={22} />

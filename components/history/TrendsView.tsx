@@ -43,7 +43,7 @@ function TrendCards({
       <EmptyState
         icon={CalendarX}
         tone="muted"
-        title="No rides in this time"
+        title="No rides in this period"
         message="Your rides are older than this range."
       >
         <Button label="Show all time" variant="secondary" onPress={() => onChangeRange('all')} />

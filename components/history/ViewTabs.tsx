@@ -30,7 +30,10 @@ export function ViewTabs({
             aria-selected={isSelected}
             onPress={() => onChange(view)}
             containerClassName="min-h-11 flex-1 p-[3px]"
-            className={mergeClasses('items-center justify-center rounded-[11px]', isSelected && 'bg-surface')}
+            className={mergeClasses(
+              'items-center justify-center rounded-[11px]',
+              isSelected && 'bg-selected',
+            )}
           >
             <Text
               maxFontSizeMultiplier={1.4}

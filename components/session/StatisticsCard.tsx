@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Card, Divider } from '@/components/ui/Card';
+import { formatSpokenValue } from '@/components/ui/formatSpokenValue';
 import { NumberText } from '@/components/ui/NumberText';
 import { Text } from '@/components/ui/Text';
 import { isSampleMissing } from '@/src/domain/samples';
@@ -29,7 +30,7 @@ interface TotalProps {
   spokenValue?: string;
 }
 
-function Total({ label, value, size, unit, spokenValue = unit ? `${value} ${unit}` : value }: TotalProps) {
+function Total({ label, value, size, unit, spokenValue = formatSpokenValue(value, unit) }: TotalProps) {
   return (
     <View accessible role="group" aria-label={`${label}, ${spokenValue}`} className="flex-1 gap-0.5">
       <Text variant="label">{label}</Text>
@@ -78,7 +79,7 @@ function DetailLine({ label, value, unit }: { label: string; value: string; unit
     <View
       accessible
       role="group"
-      aria-label={`${label}, ${value}${unit ?? ''}`}
+      aria-label={`${label}, ${formatSpokenValue(value, unit)}`}
       className="flex-row items-center justify-between gap-3"
     >
       <Text variant="caption" className="shrink">

@@ -44,7 +44,7 @@ export function SegmentedSwitch<Value>({
       }}
       appearance={useThemeName()}
       backgroundColor={colors.raised}
-      tintColor={colors.surface}
+      tintColor={colors.selected}
       fontStyle={{ ...FONT_STYLE, color: colors.muted }}
       activeFontStyle={{ ...FONT_STYLE, color: colors.foreground }}
       style={{ height: HEIGHT, width, borderRadius: 12 }}

@@ -179,5 +179,3 @@ export function createDeviceService(dependencies: DeviceServiceDependencies) {
     },
   };
 }
-
-export type DeviceService = ReturnType<typeof createDeviceService>;

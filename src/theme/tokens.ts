@@ -4,6 +4,8 @@ const DARK_COLORS = {
   background: '#131A21',
   surface: '#1C252E',
   raised: '#27333E',
+  /** The chosen segment on a `raised` track. */
+  selected: '#44535F',
   border: '#2E3B47',
   foreground: '#F7F9FA',
   muted: '#A0B1BE',
@@ -27,6 +29,7 @@ const LIGHT_COLORS: ThemeColors = {
   background: '#F5F7F9',
   surface: '#FFFFFF',
   raised: '#ECF0F4',
+  selected: '#FFFFFF',
   border: '#DFE5EB',
   foreground: '#111A26',
   muted: '#566373',

@@ -2,52 +2,25 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { NodeDatabase } from '@/dev/NodeDatabase';
-import { VirtualClock } from '@/dev/VirtualClock';
-import { buildRoundSegments, buildStructure } from '@/test/support/buildRecording';
 import { advanceTime, press, pressAndroidBack, renderApp } from '@/test/support/renderApp';
 import { storeRides } from '@/test/support/storeRides';
 
-const DAY_MS = 86_400_000;
-/** Noon on a Sunday, in the time zone of the test run. */
-const NOW_MS = new Date(2027, 0, 10, 12).getTime();
-
-function buildFinisher(id: string, daysAgo: number, watts: number) {
-  return {
-    id,
-    startedAt: NOW_MS - daysAgo * DAY_MS,
-    structure: buildStructure(),
-    segments: buildRoundSegments(Array(3).fill({ watts, hr: 150, caloriesPerSec: watts / 1000 })),
-  };
-}
-
-const recentFinisher = buildFinisher('recent', 1, 500);
-const olderFinisher = buildFinisher('older', 20, 250);
-const freeRide = { id: 'free', startedAt: NOW_MS - 3 * DAY_MS, segments: [{ durationSec: 120, watts: 180 }] };
-
-const RECENT_ROW = /^Friday Finisher, Yesterday/;
-const OLDER_ROW = /^Friday Finisher, Mon 21 Dec/;
-const FREE_ROW = /^Free Ride, Thu 7 Jan/;
-
-function renderWithRides(rides, options = {}) {
-  return renderApp({
-    initialUrl: '/history',
-    clock: new VirtualClock(NOW_MS),
-    prepare: ({ app }) => storeRides(app, rides),
-    ...options,
-  });
-}
-
-/** Runs `change` outside the screens, as another screen or service would. */
-async function applyChange(change: () => unknown) {
-  await act(async () => void (await change()));
-  await advanceTime();
-}
-
-const queryButton = (name) => screen.queryByRole('button', { name });
+import {
+  applyChange,
+  DAY_MS,
+  FREE_ROW,
+  freeRide,
+  OLDER_ROW,
+  olderFinisher,
+  queryButton,
+  RECENT_ROW,
+  recentFinisher,
+  renderWithRides,
+} from './historyFixture';
 
 it('check 1: a fresh install shows "No workouts yet" with a Start button', async () => {
   const { getPathname } = await renderApp();
@@ -131,6 +104,15 @@ describe('Sessions', () => {
     expect(queryButton(FREE_ROW)).toBeNull();
   });
 
+  it('numbers the filters of two workouts with one name', async () => {
+    await renderWithRides([recentFinisher, { ...olderFinisher, templateId: 'workout-2' }]);
+
+    await press('Friday Finisher (2)', 'radio');
+
+    expect(queryButton(OLDER_ROW)).toBeOnTheScreen();
+    expect(queryButton(RECENT_ROW)).toBeNull();
+  });
+
   it('offers all rides when the filter matches none', async () => {
     await renderWithRides([freeRide]);
 
@@ -161,13 +143,37 @@ describe('Sessions', () => {
   });
 });
 
-it('stays on Trends when the first rides arrive', async () => {
-  const { app } = await renderWithRides([]);
-  await press('Trends', 'tab');
+describe('behind another tab', () => {
+  const queryHiddenRow = () => screen.queryByLabelText(FREE_ROW, { includeHiddenElements: true });
 
-  await applyChange(() => storeRides(app, [freeRide]));
+  it('loads a second after the launch', async () => {
+    await renderWithRides([freeRide], { initialUrl: '/' });
 
-  expect(screen.getByLabelText('Average watts chart of 1 ride')).toBeOnTheScreen();
+    await advanceTime(1000);
+
+    expect(queryHiddenRow()).not.toBeNull();
+  });
+
+  it('reloads a second after a change, not at once', async () => {
+    const { app } = await renderWithRides([recentFinisher]);
+    await press('Train', 'tab');
+
+    await applyChange(() => storeRides(app, [freeRide]));
+    expect(queryHiddenRow()).toBeNull();
+    await advanceTime(1000);
+
+    expect(queryHiddenRow()).not.toBeNull();
+  });
+
+  it('shows a change as soon as it is opened', async () => {
+    const { app } = await renderWithRides([recentFinisher]);
+    await press('Train', 'tab');
+    await applyChange(() => storeRides(app, [freeRide]));
+
+    await press('History', 'tab');
+
+    expect(queryButton(FREE_ROW)).toBeOnTheScreen();
+  });
 });
 
 describe('choosing two rides', () => {
@@ -242,69 +248,6 @@ describe('Compare', () => {
     await applyChange(() => app.sessions.deleteSession('free'));
 
     expect(screen.getByText('A ride was deleted')).toBeOnTheScreen();
-  });
-});
-
-describe('Trends', () => {
-  const listChartLabels = () =>
-    screen
-      .getAllByLabelText(/chart of/)
-      .map((chart) => chart.props['aria-label'] ?? chart.props.accessibilityLabel);
-
-  it('leaves a ride out of each chart whose value it lacks', async () => {
-    await renderWithRides([recentFinisher, olderFinisher, freeRide]);
-
-    await press('Trends', 'tab');
-
-    expect(listChartLabels()).toEqual([
-      'Average watts chart of 3 rides',
-      'Average heart rate chart of 2 rides',
-      'Work consistency chart of 2 rides',
-    ]);
-  });
-
-  it('leads with work watts and their change for an interval workout', async () => {
-    await renderWithRides([recentFinisher, olderFinisher, freeRide]);
-
-    await press('Trends', 'tab');
-    await press('Friday Finisher', 'radio');
-
-    expect(listChartLabels()[0]).toBe('Work watts chart of 2 rides');
-    expect(screen.getByText('+100% since 21 Dec')).toBeOnTheScreen();
-  });
-
-  it('offers all time when every ride is older than the range', async () => {
-    await renderWithRides([buildFinisher('ancient', 400, 300)]);
-
-    await press('Trends', 'tab');
-    await press('Show all time');
-
-    expect(listChartLabels()[0]).toBe('Average watts chart of 1 ride');
-  });
-});
-
-describe('Records', () => {
-  it.each([
-    /^Friday Finisher, best 30 cal/,
-    /^1 minute, best 20 calories/,
-    /^5 s power, All time, 500 watts/,
-  ])('opens the ride of the record %s', async (name) => {
-    const { getPathname } = await renderWithRides([recentFinisher, olderFinisher]);
-    await press('Records', 'tab');
-    await press('Show the rides');
-
-    await press(name);
-
-    expect(getPathname()).toBe('/session/recent');
-  });
-
-  it('restores the previous record when its ride is deleted', async () => {
-    const { app } = await renderWithRides([recentFinisher, olderFinisher]);
-    await press('Records', 'tab');
-
-    await applyChange(() => app.sessions.deleteSession('recent'));
-
-    expect(queryButton(/^Friday Finisher, best 15 cal/)).toBeOnTheScreen();
   });
 });
 

@@ -122,7 +122,10 @@ async function storeRecords(recordType: RecordType, records: HealthConnectRecord
   return records.map(upsertRecord);
 }
 
-/** Stands in for react-native-health-connect, with its real constants and the rules of its Kotlin source. */
+/**
+ * Stands in for react-native-health-connect, with its real constants and the rules of its Kotlin source.
+ * @public Tests load it through `jest.requireActual`.
+ */
 export const healthConnectModule = {
   ...library,
   getSdkStatus: async () => healthConnect.sdkStatus,

@@ -94,7 +94,10 @@ function storeObject(object: Omit<StoredObject, 'uuid'>): StoredObject {
   return storedObject;
 }
 
-/** Stands in for @kingstinct/react-native-healthkit, with the rules of its Swift source. It cannot read. */
+/**
+ * Stands in for @kingstinct/react-native-healthkit, with the rules of its Swift source. It cannot read.
+ * @public Tests load it through `jest.requireActual`.
+ */
 export const healthKitModule = {
   AuthorizationStatus,
   WorkoutActivityType,

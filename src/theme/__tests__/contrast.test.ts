@@ -21,6 +21,7 @@ const TEXT_PAIRS = [
     ['background', 'surface', 'raised'].map((ground) => [text, ground]),
   ),
   ...TONES.flatMap((tone) => [tone, 'foreground', 'muted'].map((text) => [text, `${tone}Tint`])),
+  ['foreground', 'selected'],
   ['onPrimary', 'primary'],
   ['onPrimary', 'danger'],
 ];
