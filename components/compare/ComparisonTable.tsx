@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { formatSpokenValue } from '@/components/ui/formatSpokenValue';
 import { NumberText } from '@/components/ui/NumberText';
 import { Text } from '@/components/ui/Text';
 import { useUnits } from '@/src/hooks/useSettings';
-import { MISSING_VALUE } from '@/src/utils/format';
 
 import type { ComparedPair } from './comparedRide';
 import { buildComparisonRows, type ComparisonRow } from './comparisonRows';
@@ -19,8 +19,7 @@ function describeRow(
   { label, laterText, earlierText, difference }: ComparisonRow,
   { later, earlier }: ComparedPair,
 ) {
-  const describeValue = (text: string) => (text === MISSING_VALUE ? 'no data' : text);
-  const values = `${label}: ${later.name} ${describeValue(laterText)}, ${earlier.name} ${describeValue(earlierText)}`;
+  const values = `${label}: ${later.name} ${formatSpokenValue(laterText)}, ${earlier.name} ${formatSpokenValue(earlierText)}`;
   return difference ? `${values}, ${difference.text}` : values;
 }
 

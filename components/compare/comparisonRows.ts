@@ -17,7 +17,8 @@ interface Measure {
   label: string;
   getValue: (session: Session) => number | null;
   fractionDigits?: number;
-  suffix?: string;
+  /** Shown with `%`, and its difference in points. */
+  isPercentage?: boolean;
   isDuration?: boolean;
   /** 1 where a higher value is progress, and -1 where a lower one is. Omitted where neither is. */
   direction?: 1 | -1;
@@ -42,7 +43,7 @@ function listMeasures(units: Units): Measure[] {
     { label: 'Max heart rate', getValue: (ride) => ride.maxHr },
     {
       label: 'Consistency',
-      suffix: '%',
+      isPercentage: true,
       getValue: (ride) => ride.consistencyPct,
       direction: 1,
       requiresBoth: true,
@@ -97,13 +98,15 @@ function buildRow(measure: Measure, later: Session, earlier: Session): Compariso
     label,
     getValue,
     fractionDigits = 0,
-    suffix = '',
+    isPercentage,
     isDuration,
     direction = 0,
     requiresBoth,
   } = measure;
-  const formatValue = (value: number | null) =>
-    isDuration ? formatDuration(value) : formatNumber(value, fractionDigits) + suffix;
+  const formatValue = (value: number | null, percentageUnit = '%') =>
+    isDuration
+      ? formatDuration(value)
+      : formatNumber(value, fractionDigits) + (isPercentage ? percentageUnit : '');
   const laterValue = getValue(later);
   const earlierValue = getValue(earlier);
   const row = {
@@ -122,7 +125,7 @@ function buildRow(measure: Measure, later: Session, earlier: Session): Compariso
   if (difference === 0) return { ...row, difference: { text: 'Same', tone: 'muted' } };
 
   const progress = isSameWorkout(later, earlier) ? direction * difference : 0;
-  const text = `${difference > 0 ? '+' : '−'}${formatValue(Math.abs(difference))}`;
+  const text = `${difference > 0 ? '+' : '−'}${formatValue(Math.abs(difference), ' pt')}`;
   if (progress === 0) return { ...row, difference: { text, tone: 'muted' } };
   return { ...row, difference: { text, tone: progress > 0 ? 'success' : 'warning' } };
 }

@@ -46,14 +46,14 @@ export const REFUSAL_MESSAGES: Record<RefusalReason, FailureMessage> = {
   },
   alteredSchema: {
     title: 'This backup was altered',
-    message: `Its layout was changed outside Squall. Choose the original file. ${UNCHANGED}`,
+    message: `It was edited outside Squall. Choose the original file. ${UNCHANGED}`,
   },
   corruptFile: {
     title: 'This backup is damaged',
     message: `Part of the file can’t be read. Try another copy, or an earlier backup. ${UNCHANGED}`,
   },
   invalidRows: {
-    title: 'This backup holds invalid data',
+    title: 'This backup can’t be used',
     message: `Some of its rides, workouts or settings have impossible values. Try another backup. ${UNCHANGED}`,
   },
 };

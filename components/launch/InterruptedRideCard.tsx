@@ -13,6 +13,7 @@ import {
 import { formatDayAndTime } from '@/src/utils/formatDate';
 import { getRideTitle } from '@/src/utils/labels';
 
+import { formatSpokenValue } from '../ui/formatSpokenValue';
 import { NumberText } from '../ui/NumberText';
 import { Text } from '../ui/Text';
 
@@ -23,7 +24,7 @@ interface FigureProps {
   spokenValue?: string;
 }
 
-function Figure({ label, value, unit, spokenValue = unit ? `${value} ${unit}` : value }: FigureProps) {
+function Figure({ label, value, unit, spokenValue = formatSpokenValue(value, unit) }: FigureProps) {
   return (
     <View accessible role="group" aria-label={`${label}, ${spokenValue}`} className="gap-0.5">
       <Text variant="label">{label}</Text>

@@ -27,7 +27,7 @@ export function buildEndDialog({ onSave, onCancel }: EndHandlers): Dialog {
 export function buildDiscardDialog({ onSave, onDiscard, onCancel }: EndHandlers): Dialog {
   return {
     icon: Trash,
-    tone: 'warning',
+    tone: 'danger',
     title: 'Discard?',
     message: 'This ride is under a minute. Discard it, or save it to History anyway.',
     actions: [

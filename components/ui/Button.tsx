@@ -15,7 +15,7 @@ const VARIANTS = {
   dangerSolid: { groundClass: 'bg-danger', labelColor: 'onPrimary' },
 } as const;
 
-const DISABLED_APPEARANCE = { groundClass: 'bg-raised', labelColor: 'muted' } as const;
+const DISABLED_APPEARANCE = { groundClass: 'bg-raised opacity-60', labelColor: 'muted' } as const;
 
 const SIZES = {
   small: { frameClass: 'min-h-11 px-4', labelClass: 'text-[14px] leading-[18px]', iconSize: 16 },

@@ -19,7 +19,7 @@ interface EmptyStateProps {
 /** Centred in the space that its parent has left. */
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps) {
   return (
-    <View className="w-full max-w-[340px] grow items-center justify-center gap-2 self-center py-6">
+    <View className="w-full max-w-[340px] grow items-center justify-center gap-2 self-center px-2 py-6">
       <IconSquare icon={icon} tone={tone} isLarge />
       <Text variant="title" role="heading" className="pt-3 text-center">
         {title}

@@ -12,10 +12,15 @@ import { formatNumber } from '@/src/utils/format';
 import { formatSpokenTotal } from './workoutLabels';
 import { WorkoutProfile } from './WorkoutProfile';
 
-function formatTotalParts(durationSec: number) {
-  return durationSec < 120
-    ? { value: formatNumber(durationSec), unit: 's' }
-    : { value: formatNumber(durationSec / 60), unit: 'min' };
+/** `90 s`, `43 min`, or from two hours `2 h 31 min`. */
+function listTotalParts(durationSec: number) {
+  if (durationSec < 120) return [{ count: durationSec, unit: 's' }];
+  const minutes = Math.round(durationSec / 60);
+  if (minutes < 120) return [{ count: minutes, unit: 'min' }];
+  return [
+    { count: Math.floor(minutes / 60), unit: 'h' },
+    { count: minutes % 60, unit: 'min' },
+  ].filter(({ count }) => count > 0);
 }
 
 export function WorkoutCard({ workout }: { workout: WorkoutTemplate }) {
@@ -37,7 +42,11 @@ export function WorkoutCard({ workout }: { workout: WorkoutTemplate }) {
               up to
             </Text>
           )}
-          <NumberText {...formatTotalParts(getPlanDurationSec(workout))} size={26} />
+          <View className="flex-row gap-1">
+            {listTotalParts(getPlanDurationSec(workout)).map(({ count, unit }) => (
+              <NumberText key={unit} value={formatNumber(count)} unit={unit} size={26} />
+            ))}
+          </View>
         </View>
       </View>
       <WorkoutProfile structure={workout} />

@@ -56,7 +56,7 @@ export function WorkoutDetail({ id }: { id: string }) {
         {(overview) =>
           overview ? (
             <>
-              <Text className="pb-1">{getGuidance(overview.workout)}</Text>
+              <Text className="py-1">{getGuidance(overview.workout)}</Text>
               <ProfileCard structure={overview.workout} profileHeight={72}>
                 <StepList structure={overview.workout} />
               </ProfileCard>

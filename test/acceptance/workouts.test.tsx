@@ -259,3 +259,15 @@ it.each(['/workout/missing', '/workout/edit?id=missing', '/workout/edit?copyOf=m
     expect(screen.getByText('Workout not found')).toBeOnTheScreen();
   },
 );
+
+it('lists a workout of two hours or more in hours and minutes', async () => {
+  const longWorkout = buildWorkout({ rounds: 3, workSec: 3140, restSec: 0 });
+
+  await renderApp({
+    initialUrl: '/workouts',
+    prepare: ({ app }) => app.workouts.saveWorkout(longWorkout, longWorkout.id),
+  });
+
+  expect(screen.getByText('2 h')).toBeOnTheScreen();
+  expect(screen.getByText('37 min')).toBeOnTheScreen();
+});

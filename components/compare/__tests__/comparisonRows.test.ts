@@ -53,6 +53,15 @@ it('leads with watts per bpm for two Zone 2 rides', () => {
   });
 });
 
+it('gives a difference between percentages in points', () => {
+  const fadingRide = { ...buildIntervalRide(500), consistencyPct: 90 };
+
+  expect(findRow('Consistency', fadingRide, buildIntervalRide(500))).toMatchObject({
+    laterText: '90%',
+    difference: { text: '−10 pt' },
+  });
+});
+
 it('counts a shorter time as the better score', () => {
   expect(findRow('Work time', buildTimeTrial(144), buildTimeTrial(150)).difference).toEqual({
     text: '−0:06',
