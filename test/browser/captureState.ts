@@ -3,9 +3,12 @@ import { mkdirSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { THEME_COLORS } from '@/src/theme/tokens';
+
 const OUTPUT_DIRECTORY = 'screenshots';
 const MIN_TARGET_SIZE = 44;
-const LAYOUT_SETTLE_MS = 150;
+/** A resize takes up to three frames to draw: the resize event, `onLayout`, and the render that follows it. */
+const STABLE_FRAME_COUNT = 4;
 const PORTRAIT_SIZES = [
   { width: 390, height: 844 },
   { width: 360, height: 640 },
@@ -15,8 +18,12 @@ const LANDSCAPE_SIZES = PORTRAIT_SIZES.map(({ width, height }) => ({ width: heig
 /** Rules for web pages that mean nothing on a phone, where a finger scrolls and there is no document. */
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'document-title', 'html-has-lang'];
 
+/** A screen behind the visible one. The navigator hides it from screen readers, but not from a browser's Tab key. */
+const INACTIVE_SCREEN_SELECTOR = '[aria-hidden=true]:has([role=heading])';
+
 async function findAccessibilityViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    .exclude(INACTIVE_SCREEN_SELECTOR)
     .disableRules(BROWSER_ONLY_RULES)
     .setLegacyMode()
     .analyze();
@@ -49,11 +56,35 @@ function findSmallTargets(page: Page) {
 function measureOverflow(page: Page) {
   return page.evaluate(() => {
     const scrollViews = [...document.querySelectorAll('div')].filter(
-      (view) =>
-        getComputedStyle(view).overflowY === 'auto' && view.checkVisibility({ visibilityProperty: true }),
+      (view) => getComputedStyle(view).overflowY === 'auto' && view.checkVisibility(),
     );
     return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
   });
+}
+
+/** The app sets the body's colour after it has rendered in `colorScheme`. */
+async function waitForTheme(page: Page, colorScheme: 'dark' | 'light') {
+  const channels = Buffer.from(THEME_COLORS[colorScheme].background.slice(1), 'hex');
+  await expect(page.locator('body')).toHaveAttribute('style', new RegExp(channels.join(', ')));
+}
+
+/** Waits until the page has `size` and its markup is the same for `STABLE_FRAME_COUNT` frames. */
+async function waitForStableLayout(page: Page, size) {
+  const progress = await page.evaluateHandle(() => ({ markup: '', frameCount: 0 }));
+  await page.waitForFunction(
+    ({ progress, mediaQuery, stableFrameCount }) => {
+      const markup = document.body.innerHTML;
+      const isStable = matchMedia(mediaQuery).matches && markup === progress.markup;
+      progress.markup = markup;
+      progress.frameCount = isStable ? progress.frameCount + 1 : 0;
+      return progress.frameCount >= stableFrameCount;
+    },
+    {
+      progress,
+      mediaQuery: `(width: ${size.width}px) and (height: ${size.height}px)`,
+      stableFrameCount: STABLE_FRAME_COUNT,
+    },
+  );
 }
 
 interface CaptureOptions {
@@ -82,7 +113,8 @@ export async function captureState(
   ) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(size);
-    await page.waitForTimeout(LAYOUT_SETTLE_MS);
+    await waitForTheme(page, colorScheme);
+    await waitForStableLayout(page, size);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.${sizeName}.png` });
   }
 

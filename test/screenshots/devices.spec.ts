@@ -119,7 +119,7 @@ test('Train while the database is busy or failing', async ({ page }) => {
     squall.platform.database.selectRows = () => Promise.reject(new Error('disk I/O error'));
     squall.app.dataChanges.emit('workouts');
   });
-  await captureWhenVisible(page, 'Couldn’t be loaded', 'train-last-workout-error');
+  await captureWhenVisible(page, 'Couldn’t be loaded', 'train-last-workout-error', { hasFullHeight: true });
 });
 
 test('Train with a last used workout', async ({ page }) => {
@@ -141,7 +141,7 @@ test('Train with a last used workout', async ({ page }) => {
 
   await page.getByRole('radio', { name: /Friday finisher/ }).click();
 
-  await captureWhenVisible(page, 'Last used', 'train-last-workout');
+  await captureWhenVisible(page, 'Last used', 'train-last-workout', { hasFullHeight: true });
 });
 
 test('simulator panel', async ({ page }) => {
@@ -154,6 +154,7 @@ test('simulator panel', async ({ page }) => {
 });
 
 test('remembered devices in Settings', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
   await openApp(page, '/settings');
   await page.getByText('No remembered devices yet').scrollIntoViewIfNeeded();
   await captureState(page, 'settings-devices-none');

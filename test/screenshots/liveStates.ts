@@ -93,6 +93,7 @@ const ZONE2: RideState = {
   hrZone: 2,
   calories: 203,
   distanceM: 13_500,
+  paceSecPerKm: 120,
   elapsedSec: 1625,
   graphSamples: buildGraphSamples({ durationSec: 600, watts: 148 }),
   zone2Position: 'in',
