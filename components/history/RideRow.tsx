@@ -76,7 +76,7 @@ export function RideRow(props: RideRowProps) {
       )}
       <View className="flex-1">
         <Text variant="heading">{getRideTitle(ride)}</Text>
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Text variant="caption" className="shrink">
             {formatDayInMonth(ride.startedAt, todayMs)} · {formatRoundedDuration(ride.activeSec)}
           </Text>
