@@ -8,7 +8,7 @@ import { PageHeader } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { filterRides, type ListedRide } from '@/src/domain/history';
-import { useRecordSessionIds, useRideHistory } from '@/src/hooks/useHistory';
+import { useRecords, useRecordSessionIds, useRideHistory, useTrendRides } from '@/src/hooks/useHistory';
 import { useTodayMs } from '@/src/hooks/useToday';
 
 import { NoMatchingRides, NoRides } from './EmptyHistory';
@@ -25,6 +25,9 @@ export function HistoryTab() {
   const query = useRideHistory();
   const recordIds = useRecordSessionIds();
   const todayMs = useTodayMs();
+  // Loaded with the list, so that a change of view waits for no query.
+  const trendsQuery = useTrendRides();
+  const recordsQuery = useRecords(todayMs);
   const rides = query.status === 'ready' ? query.data : NO_RIDES;
   const state = useHistoryState(rides);
   const { view, filter, selectedRides } = state;
@@ -35,13 +38,19 @@ export function HistoryTab() {
   useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [view]);
 
   function renderView() {
-    if (view === 'records') return <RecordsView rides={rides} todayMs={todayMs} />;
+    if (view === 'records') return <RecordsView query={recordsQuery} rides={rides} todayMs={todayMs} />;
     if (filter && rides.length > 0 && matchingRides.length === 0) {
       return <NoMatchingRides filter={filter} onClear={() => state.setWorkoutKey(null)} />;
     }
     if (view === 'trends') {
       return (
-        <TrendsView filter={filter} range={state.range} todayMs={todayMs} onChangeRange={state.setRange} />
+        <TrendsView
+          query={trendsQuery}
+          filter={filter}
+          range={state.range}
+          todayMs={todayMs}
+          onChangeRange={state.setRange}
+        />
       );
     }
     if (rides.length === 0) return <NoRides />;

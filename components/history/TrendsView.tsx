@@ -8,7 +8,7 @@ import { SegmentedSwitch } from '@/components/ui/SegmentedSwitch';
 import { Text } from '@/components/ui/Text';
 import { filterRides, type WorkoutFilter } from '@/src/domain/history';
 import { listTrendMetrics, selectRidesInRange, type TrendRange, type TrendRide } from '@/src/domain/trends';
-import { useTrendRides } from '@/src/hooks/useHistory';
+import type { DataQuery } from '@/src/hooks/useDataQuery';
 
 import { StartButton } from './EmptyHistory';
 import { buildDateAxis } from './trendAxes';
@@ -65,9 +65,12 @@ function TrendCards({
   );
 }
 
-export function TrendsView(props: TrendsViewProps) {
+export function TrendsView({
+  query,
+  ...props
+}: TrendsViewProps & { query: DataQuery<readonly TrendRide[]> }) {
   return (
-    <QueryView query={useTrendRides()} subject="your trends">
+    <QueryView query={query} subject="your trends">
       {(rides) =>
         rides.length === 0 ? (
           <EmptyState

@@ -6,15 +6,21 @@ import { AfterFirstPaint } from '@/components/ui/AfterFirstPaint';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import type { ListedRide } from '@/src/domain/history';
-import { useRecords } from '@/src/hooks/useHistory';
+import type { Records } from '@/src/domain/records';
+import type { DataQuery } from '@/src/hooks/useDataQuery';
 
 import { CalorieRecords } from './CalorieRecords';
 import { PowerCurveCard } from './PowerCurveCard';
 import { TrainingCalendar } from './TrainingCalendar';
 import { WorkoutRecords } from './WorkoutRecords';
 
-export function RecordsView({ rides, todayMs }: { rides: readonly ListedRide[]; todayMs: number }) {
-  const query = useRecords(todayMs);
+interface RecordsViewProps {
+  query: DataQuery<Records>;
+  rides: readonly ListedRide[];
+  todayMs: number;
+}
+
+export function RecordsView({ query, rides, todayMs }: RecordsViewProps) {
   if (rides.length === 0) {
     return (
       <EmptyState
