@@ -36,7 +36,8 @@ export default defineConfig({
     ? undefined
     : {
         command: `npm run dev -- --port ${PORT}`,
-        port: PORT,
+        // Not `port`: Expo opens the port briefly to see whether it is free.
+        url: `http://localhost:${PORT}/status`,
         env: { BROWSER: 'none', CI: '1' },
         timeout: 180_000,
       },
