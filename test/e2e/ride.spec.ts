@@ -59,13 +59,13 @@ test('no tile, graph or control moves as the values grow', async ({ page }) => {
   await connectDevices(page);
   await page.evaluate(() => squall.devices.bike.setSteadyWatts(8));
   await pressButton(page, 'Start');
-  await expect(page.getByRole('group', { name: 'Power, 8 watts' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Power, 8 watts', exact: true })).toBeVisible();
   await expect(page.getByRole('img', { name: /^Heart rate graph, from/ })).toBeVisible();
   const initialBoxes = await getTileBoxes(page);
 
   await page.evaluate(() => squall.devices.bike.setSteadyWatts(1888));
   await advanceSeconds(page, 12);
 
-  await expect(page.getByRole('group', { name: 'Power, 1,888 watts' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Power, 1,888 watts', exact: true })).toBeVisible();
   expect(await getTileBoxes(page)).toEqual(initialBoxes);
 });
